@@ -5,8 +5,7 @@ export interface TextPart {
 }
 
 // A link ends at a control or direction character, so that what is shown is what opens.
-const LINK =
-  /\bhttps?:\/\/[^\s<>"\0-\x1f\x7f-\x9f\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069、。，！？（）「」“”]+/gi;
+const LINK = /\bhttps?:\/\/[^\s<>"\p{Cc}\p{Cf}、。，！？（）「」“”]+/giu;
 const OPENERS: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
 
 /** Cuts text into plain runs and http(s) links. Joined, the parts are the text again. */
