@@ -8,6 +8,7 @@ export type MediaFormat =
 
 const HEAD_BYTES = 1024;
 const STILL_BRANDS = new Set(["mif1", "mif2", "msf1", "heic", "heix", "avif", "avis"]);
+const SOUND_BRANDS = new Set(["M4A ", "M4B ", "M4P "]);
 const QUICKTIME_BOXES = new Set(["moov", "mdat", "wide", "free", "skip", "pnot"]);
 
 const SIGNATURES: [MediaFormat, offset: number, signature: string][] = [
@@ -62,6 +63,7 @@ function sniff(head: Uint8Array, size: number): MediaFormat | null {
   const firstBoxBytes = viewOf(head).getUint32(0);
   if (firstBoxBytes <= size && has(4, "ftyp")) {
     const brands = textAt(head.subarray(0, firstBoxBytes), 8, HEAD_BYTES).match(/.{4}/gs) ?? [];
+    if (SOUND_BRANDS.has(textAt(head, 8, 4))) return null;
     return brands.some((brand) => STILL_BRANDS.has(brand)) ? "heif" : "movie";
   }
   if (firstBoxBytes <= size && QUICKTIME_BOXES.has(textAt(head, 4, 4))) return "movie";

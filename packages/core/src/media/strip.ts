@@ -9,7 +9,7 @@ import { cleanPng } from "./png";
 import type { Recipe } from "./recipe";
 import { cleanWebp } from "./webp";
 
-const CLEANERS: Partial<Record<MediaFormat, (source: ByteSource) => Promise<Recipe | null>>> = {
+const CLEANERS: Partial<Record<MediaFormat, (source: ByteSource) => Promise<Recipe>>> = {
   jpeg: cleanJpeg,
   png: cleanPng,
   webp: cleanWebp,
@@ -18,23 +18,19 @@ const CLEANERS: Partial<Record<MediaFormat, (source: ByteSource) => Promise<Reci
   movie: (source) => cleanIsoFile(source, false),
 };
 
-/**
- * Writes a copy without metadata to the new file `to`, with no loss of quality, and returns its
- * size. Returns null and writes nothing if the file turns out to hold sound only.
- */
+/** Writes a lossless copy without metadata to the new file `to`, and returns its size. */
 export async function stripMetadata(
   files: Files,
   format: MediaFormat,
   from: string,
   to: string,
-): Promise<number | null> {
+): Promise<number> {
   const clean = CLEANERS[format];
   if (!clean) throw unsupported();
   const reader = await files.openReader(from);
   try {
     const source = new ByteSource(reader);
     const recipe = await clean(source);
-    if (!recipe) return null;
     const writer = await files.openWriter(to);
     try {
       await recipe.write(source, writer);

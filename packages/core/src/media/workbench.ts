@@ -62,24 +62,23 @@ export class Workbench {
       return null;
     }
     try {
-      const clean = await this.stripAs(format, file);
-      return clean && { file: clean, isConverted: false };
+      return { file: await this.stripAs(format, file), isConverted: false };
     } catch (error) {
       if (format !== "heif" || !this.platform.media || !mediaFault(error)) throw error;
     }
     const jpeg = await this.convert(file);
     const clean = await this.stripAs("jpeg", jpeg).finally(() => this.discard(jpeg));
-    return clean && { file: clean, isConverted: true };
+    return { file: clean, isConverted: true };
   }
 
   discard(copy: MediaFile): Promise<void> {
     return this.platform.files.remove(copy.source);
   }
 
-  private async stripAs(format: MediaFormat, file: MediaFile): Promise<MediaFile | null> {
+  private async stripAs(format: MediaFormat, file: MediaFile): Promise<MediaFile> {
     const source = await this.newUri("clean");
     const size = await stripMetadata(this.platform.files, format, file.source, source);
-    return size === null ? null : { source, path: file.path, size };
+    return { source, path: file.path, size };
   }
 
   private async encode(

@@ -22,9 +22,8 @@ interface TopBox extends Span {
 /**
  * Cleans MP4, QuickTime, HEIF and AVIF without moving anything that their indexes point at.
  * Every byte that is neither a needed box nor a picture or sound sample becomes zero.
- * Null for a file with sound only, which is no photo or video.
  */
-export async function cleanIsoFile(source: ByteSource, isStill: boolean): Promise<Recipe | null> {
+export async function cleanIsoFile(source: ByteSource, isStill: boolean): Promise<Recipe> {
   const boxes = await listTopBoxes(source);
   const load = async ({ type, start, end }: TopBox) => {
     if (end - start > MAX_INDEX_BYTES) throw unsupported();
@@ -46,7 +45,6 @@ export async function cleanIsoFile(source: ByteSource, isStill: boolean): Promis
   if (moov) {
     const box = await load(moov);
     movie = cleanMovie(box);
-    if (!movie.hasPicture && !meta) return null;
     cleaned.set(moov, box.whole);
     spans = spans.concat(movie.spans);
     for (const frame of movie.firstFrames) await refuseDataInFrames(source, frame);

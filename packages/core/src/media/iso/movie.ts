@@ -35,7 +35,6 @@ export interface Movie {
   spans: Span[];
   /** The first chunk of each picture track. */
   firstFrames: Span[];
-  hasPicture: boolean;
   /** Its samples are listed in `moof` boxes along the file. */
   isFragmented: boolean;
 }
@@ -50,7 +49,6 @@ export function cleanMovie(moov: Box): Movie {
   const isFragmented = findBox(boxes, "mvex") !== undefined;
   const spans: Span[][] = [];
   const firstFrames: Span[] = [];
-  let hasPicture = false;
   for (const track of boxes.filter((box) => box.type === "trak")) {
     const parts = boxesIn(track.body);
     const handler = handlerType(requireBox(parts, "mdia", "hdlr"));
@@ -64,12 +62,11 @@ export function cleanMovie(moov: Box): Movie {
     const samples = sampleSpans(table, !isPicture);
     spans.push(samples);
     if (isPicture) firstFrames.push(...samples.slice(0, 1));
-    hasPicture ||= isPicture;
     cleanDescriptions(requireBox(table, "stsd"), isPicture);
   }
   if (spans.length === 0) throw damaged();
   keepNeeded(moov);
-  return { spans: spans.flat(), firstFrames, hasPicture, isFragmented };
+  return { spans: spans.flat(), firstFrames, isFragmented };
 }
 
 /** Blanks whatever playback does not need inside a `moov` or `moof` box. */
