@@ -1,0 +1,27 @@
+import nodeCrypto from "node:crypto";
+import type { AppCrypto } from "@dfs/core/ports/crypto";
+import { createNodeStyleCrypto } from "@dfs/core/ports/node-style-crypto";
+import { HashThread } from "./hash-thread";
+
+/** Smaller inputs are hashed sooner than another thread can answer. */
+const THREAD_MIN_BYTES = 512 * 1024;
+/** About what the main thread hashes in the time that a thread takes to start. */
+const THREAD_WORTH_BYTES = 32 * 1024 * 1024;
+
+let thread: HashThread | undefined;
+let largeBytes = 0;
+
+export function createNodeCrypto(): AppCrypto {
+  const inline = createNodeStyleCrypto(nodeCrypto);
+  return {
+    ...inline,
+    createHasher(expectedBytes) {
+      if (expectedBytes < THREAD_MIN_BYTES) return inline.createHasher(expectedBytes);
+      largeBytes += expectedBytes;
+      if (largeBytes >= THREAD_WORTH_BYTES) thread ??= new HashThread();
+      return thread && (thread.isReady || expectedBytes >= THREAD_WORTH_BYTES)
+        ? thread.createHasher()
+        : inline.createHasher(expectedBytes);
+    },
+  };
+}
