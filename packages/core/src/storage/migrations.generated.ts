@@ -1,0 +1,16 @@
+// Written by `pnpm --filter @dfs/core migrations`.
+export const MIGRATIONS: string[][] = [
+  [
+    "CREATE TABLE `vault_lock` (\n\t`id` integer PRIMARY KEY NOT NULL,\n\t`salt` text NOT NULL,\n\t`passcode_hash` text NOT NULL,\n\t`biometrics_enabled` integer DEFAULT false NOT NULL,\n\t`wrong_entries` integer DEFAULT 0 NOT NULL,\n\t`retry_at` integer\n);",
+    "CREATE TABLE `devices` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`name` text NOT NULL,\n\t`alias` text,\n\t`public_key` text NOT NULL,\n\t`platform` text NOT NULL,\n\t`last_seen_at` integer NOT NULL,\n\t`trusted` integer DEFAULT false NOT NULL,\n\t`paired` integer DEFAULT false NOT NULL,\n\t`one_tap` integer DEFAULT false NOT NULL,\n\t`host` text,\n\t`port` integer\n);",
+    "CREATE TABLE `received_files` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`transfer_id` text,\n\t`local_uri` text NOT NULL,\n\t`name` text NOT NULL,\n\t`relative_path` text NOT NULL,\n\t`search_text` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`size_bytes` integer NOT NULL,\n\t`modified_at` integer NOT NULL,\n\t`received_at` integer NOT NULL,\n\t`sender_name` text,\n\t`is_message` integer DEFAULT false NOT NULL,\n\t`still_id` text,\n\t`is_private` integer DEFAULT false NOT NULL\n);",
+    "CREATE INDEX `received_files_by_time` ON `received_files` (`is_private`,`received_at`);",
+    "CREATE TABLE `settings` (\n\t`key` text PRIMARY KEY NOT NULL,\n\t`value` text NOT NULL\n);",
+    "CREATE TABLE `temporaries` (\n\t`uri` text NOT NULL,\n\t`holder` text NOT NULL,\n\tPRIMARY KEY(`uri`, `holder`)\n);",
+    "CREATE TABLE `transfer_items` (\n\t`transfer_id` text NOT NULL,\n\t`position` integer NOT NULL,\n\t`type` text NOT NULL,\n\t`relative_path` text NOT NULL,\n\t`size_bytes` integer NOT NULL,\n\t`modified_at` integer NOT NULL,\n\t`is_clip` integer DEFAULT false NOT NULL,\n\t`source` text,\n\t`is_copy` integer DEFAULT false NOT NULL,\n\t`status` text DEFAULT 'queued' NOT NULL,\n\t`bytes_done` integer DEFAULT 0 NOT NULL,\n\t`sha256` text,\n\t`error_code` text,\n\t`saved_as` text,\n\tPRIMARY KEY(`transfer_id`, `position`)\n);",
+    "CREATE TABLE `transfer_roots` (\n\t`transfer_id` text NOT NULL,\n\t`name` text NOT NULL,\n\t`saved_as` text NOT NULL,\n\tPRIMARY KEY(`transfer_id`, `name`)\n);",
+    "CREATE TABLE `transfers` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`offer_id` text NOT NULL,\n\t`direction` text NOT NULL,\n\t`peer_id` text NOT NULL,\n\t`peer_name` text NOT NULL,\n\t`peer_platform` text NOT NULL,\n\t`mode` text NOT NULL,\n\t`status` text NOT NULL,\n\t`title` text DEFAULT '' NOT NULL,\n\t`item_count` integer DEFAULT 0 NOT NULL,\n\t`done_count` integer DEFAULT 0 NOT NULL,\n\t`failed_count` integer DEFAULT 0 NOT NULL,\n\t`total_bytes` integer DEFAULT 0 NOT NULL,\n\t`sent_bytes` integer DEFAULT 0 NOT NULL,\n\t`started_at` integer NOT NULL,\n\t`accepted_at` integer,\n\t`ended_at` integer,\n\t`error_code` text,\n\t`error_detail` text,\n\t`digest` text,\n\t`selection` text,\n\t`inbox` text,\n\t`attempt` integer DEFAULT 0 NOT NULL,\n\t`pause_turn` integer DEFAULT 0 NOT NULL,\n\t`owes_ending` integer DEFAULT false NOT NULL,\n\t`owner` text,\n\t`cleared` integer DEFAULT false NOT NULL\n);",
+    "CREATE INDEX `transfers_by_start` ON `transfers` (`started_at`);",
+    "CREATE UNIQUE INDEX `transfers_by_offer` ON `transfers` (`peer_id`,`offer_id`,`direction`);"
+  ]
+];
