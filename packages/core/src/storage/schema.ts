@@ -84,6 +84,7 @@ export const transferItems = sqliteTable(
     isClip: flag("is_clip"),
     /** Outgoing: the file's uri, or the text. */
     source: text("source"),
+    isCopy: flag("is_copy"),
     status: text("status").$type<ItemStatus>().notNull().default("queued"),
     bytesDone: count("bytes_done"),
     sha256: text("sha256"),

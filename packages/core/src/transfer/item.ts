@@ -15,6 +15,8 @@ export interface OfferedItem {
 export interface SourceItem extends OfferedItem {
   /** A file's uri, or the content of a text. Empty for a folder. */
   source: string;
+  /** The file is a copy, whose own date means nothing. */
+  isCopy?: boolean;
 }
 
 /** An item on its way. */
@@ -24,6 +26,8 @@ export interface Item extends OfferedItem {
   bytesDone: number;
   sha256: string | null;
   errorCode: FailureCode | null;
+  /** Incoming: its path inside the inbox, once chosen. */
+  savedAs: string | null;
 }
 
 export function queueItem(offered: OfferedItem, index: number): Item {
@@ -39,9 +43,19 @@ export function queueItem(offered: OfferedItem, index: number): Item {
     bytesDone: 0,
     sha256: null,
     errorCode: null,
+    savedAs: null,
   };
 }
 
 export function totalSize(items: readonly OfferedItem[]): number {
   return items.reduce((sum, item) => sum + item.size, 0);
+}
+
+export function isSettled(item: Item): boolean {
+  return item.status === "done" || item.status === "failed";
+}
+
+/** The first file or folder, which names a transfer. */
+export function titleOf(items: readonly OfferedItem[]): string {
+  return items[0]?.path.split("/", 1)[0] ?? "";
 }

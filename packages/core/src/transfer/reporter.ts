@@ -1,0 +1,57 @@
+import type { Lane } from "../channel/lane";
+import type { BodyOf } from "../channel/message";
+import type { Item } from "./item";
+import { Report, Want } from "./item-messages";
+
+const PAGE_ITEMS = 4000;
+const CREDIT_STEP = 256 * 1024;
+
+/** The receiver's voice on one lane: it asks for items, returns credit and tells the results. */
+export class Reporter {
+  private report: BodyOf<typeof Report>;
+  private sentCredit = 0;
+
+  constructor(
+    private readonly lane: Lane,
+    windowBytes: number,
+  ) {
+    this.report = { credit: windowBytes, staged: [], done: [], failed: [] };
+  }
+
+  get credit(): number {
+    return this.report.credit;
+  }
+
+  want(items: readonly Item[]): void {
+    for (let start = 0; start < items.length; start += PAGE_ITEMS) {
+      const want: BodyOf<typeof Want> = { whole: [], partial: [] };
+      for (const { index, bytesDone, size, modifiedAt } of items.slice(start, start + PAGE_ITEMS)) {
+        if (bytesDone > 0) want.partial.push([index, bytesDone, size, modifiedAt]);
+        else want.whole.push(index);
+      }
+      this.lane.send(Want, want);
+    }
+  }
+
+  staged(item: Item): void {
+    this.report.staged.push([item.index, item.bytesDone]);
+  }
+
+  settled(item: Item): void {
+    const { done, failed } = this.report;
+    if (item.status === "done") done.push(item.index);
+    else failed.push([item.index, item.errorCode ?? "unexpected"]);
+    if (done.length + failed.length >= PAGE_ITEMS) this.flush();
+  }
+
+  refund(cost: number): void {
+    this.report.credit += cost;
+    if (this.credit - this.sentCredit >= CREDIT_STEP) this.flush();
+  }
+
+  flush(): void {
+    this.lane.send(Report, this.report);
+    this.sentCredit = this.credit;
+    this.report = { credit: this.credit, staged: [], done: [], failed: [] };
+  }
+}
