@@ -1,0 +1,36 @@
+import { requireNativeModule } from "expo";
+import type { FileHandle } from "expo-file-system";
+
+export interface NativeFile {
+  /** False for a folder. */
+  readonly exists: boolean;
+  readonly size: number;
+  /** Content providers may have none. */
+  readonly modificationTime: number | null;
+  create(): void;
+  delete(): void;
+  open(mode: "r" | "rw"): FileHandle;
+  copy(to: NativeFile): Promise<void>;
+  move(to: NativeFile): Promise<void>;
+}
+
+export interface NativeFolder {
+  readonly exists: boolean;
+  create(options?: { intermediates: boolean; idempotent: boolean }): void;
+  delete(): void;
+  listAsRecords(): { isDirectory: boolean; uri: string }[];
+  /** Adds up the whole tree below, on this thread. */
+  info(): { files?: string[] };
+}
+
+/**
+ * The native classes that expo-file-system's `File` and `Directory` extend. Those two parse every
+ * uri in JavaScript, which without a JIT costs more than all else that a small file needs.
+ */
+export const fileSystem = requireNativeModule<{
+  FileSystemFile: new (uri: string) => NativeFile;
+  FileSystemDirectory: new (uri: string) => NativeFolder;
+  documentDirectory: string;
+  cacheDirectory: string;
+  availableDiskSpace: number;
+}>("FileSystem");

@@ -1,0 +1,40 @@
+import { createNodeStyleCrypto } from "@dfs/core/ports/node-style-crypto";
+import type { Platform } from "@dfs/core/ports/platform";
+import { deviceName, modelName } from "expo-device";
+import QuickCrypto from "react-native-quick-crypto";
+import { clock } from "./clock";
+import { openDatabase } from "./database";
+import { discovery } from "./discovery";
+import { files } from "./files";
+import { network } from "./network";
+import { secrets } from "./secrets";
+import { sockets } from "./sockets";
+import { APP_FOLDERS } from "./uris";
+import { clearWorkingCopies } from "./working-copies";
+
+/** All that transfers and rooms need. The codecs and archives are added by `connectApp`. */
+export function createPhonePlatform(): Platform {
+  clearWorkingCopies();
+  const self = QuickCrypto.randomUUID();
+  // Since iOS 16 every iPhone calls itself "iPhone". Its model tells more.
+  const ownName = /^(iPhone|iPad)$/.test(deviceName ?? "") ? null : deviceName;
+  return {
+    kind: "phone",
+    defaultName: ownName || modelName || "Phone",
+    folders: {
+      inbox: APP_FOLDERS.inbox,
+      // Not the cache, which the system may empty before a transfer resumes.
+      scratch: `${APP_FOLDERS.private}/scratch`,
+      vault: `${APP_FOLDERS.private}/vault`,
+    },
+    clock,
+    crypto: createNodeStyleCrypto(QuickCrypto),
+    sockets,
+    network,
+    discovery,
+    files,
+    database: openDatabase(),
+    secrets,
+    processes: { self, isAlive: (process) => process === self },
+  };
+}

@@ -1,0 +1,24 @@
+import { Failure } from "@dfs/core/failure";
+import { APP_FOLDERS, createFolders, fileAt, removeIfThere } from "./uris";
+
+const FOLDER = `${APP_FOLDERS.cache}/copies`;
+let copies = 0;
+
+/** For a `content://` file that a library cannot read in place. The caller removes the copy. */
+export async function copyToCache(uri: string): Promise<string> {
+  const copy = `${FOLDER}/${copies++}`;
+  const source = fileAt(uri);
+  try {
+    createFolders(FOLDER);
+    await source.copy(fileAt(copy));
+    // A stream that breaks off looks like one that ended. A provider may also state no size.
+    if (fileAt(copy).size < source.size) throw new Failure("source-unreadable");
+    return copy;
+  } catch (error) {
+    removeIfThere(copy);
+    throw error;
+  }
+}
+
+/** Removes what a killed run left behind. */
+export const clearWorkingCopies = () => removeIfThere(FOLDER);
