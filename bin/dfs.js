@@ -9,5 +9,8 @@ const command = await cached("command", async (folder) => {
   return bundleCommand(folder);
 });
 // Node 22 and later can keep compiled code between runs.
-module.enableCompileCache?.(require("node:path").join(command, "..", "..", "compiled"));
+Reflect.get(
+  module,
+  "enableCompileCache",
+)?.(require("node:path").join(command, "..", "..", "compiled"));
 await import(require("node:url").pathToFileURL(command).href);

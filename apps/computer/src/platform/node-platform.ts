@@ -14,6 +14,7 @@ import { joinProcesses } from "./processes";
 import { createNodeSecrets } from "./secrets";
 import { createNodeSockets } from "./sockets";
 import { writing } from "./system-error";
+import { thumbnail } from "./thumbnail";
 import { defaultDataFolder, defaultInbox } from "./user-folders";
 
 export interface NodePlatformOptions {
@@ -61,6 +62,7 @@ export async function createNodePlatform(options: NodePlatformOptions = {}): Pro
     database: store.database,
     secrets: createNodeSecrets(data),
     processes,
+    thumbnail,
     async close() {
       store.close();
       processes.leave();
