@@ -77,7 +77,7 @@ export class Host extends Namespace {
     this.ip(
       `address replace ${this.address}/24 dev ${LINK}`,
       `link set ${LINK} up`,
-      `route replace default via ${SUBNET}.1`,
+      `route replace 224.0.0.0/4 dev ${LINK}`,
     );
   }
 
