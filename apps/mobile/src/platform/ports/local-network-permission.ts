@@ -1,3 +1,4 @@
+// biome-ignore lint/correctness/useReactNativePlatformComponents: it is only called on Android.
 import { PermissionsAndroid, Platform } from "react-native";
 
 const PERMISSION = "android.permission.ACCESS_LOCAL_NETWORK";

@@ -1,0 +1,9 @@
+// `dfs` over the phone's adapters. Run it with `node --jitless`, as a phone has no JIT.
+import { pathToFileURL } from "node:url";
+import { cached } from "../../../bin/build-cache.js";
+
+const command = await cached("phone-rig", async (folder) => {
+  const { bundleRig } = await import("./bundle.js");
+  return bundleRig("main.ts", folder);
+});
+await import(pathToFileURL(command).href);

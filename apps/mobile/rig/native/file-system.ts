@@ -1,0 +1,130 @@
+// expo-file-system's native classes, over real files. They follow links and set no dates.
+import * as fs from "node:fs";
+import { join } from "node:path";
+import { handset } from "../handset";
+import { contentUriOf, locate, type Place } from "./documents";
+import { FileHandle } from "./file-handle";
+
+const android = handset.os === "android";
+const container = android
+  ? join(handset.home, "data")
+  : join(handset.home, "Containers/Data/Application", handset.container);
+
+const uriOf = (path: string) => `file://${encodeURIComponent(path).replaceAll("%2F", "/")}`;
+
+function systemFolder(path: string): string {
+  fs.mkdirSync(join(container, path), { recursive: true });
+  return `${uriOf(join(container, path))}/`;
+}
+
+function look(path: string): fs.Stats | undefined {
+  try {
+    return fs.statSync(path, { throwIfNoEntry: false });
+  } catch {
+    return undefined;
+  }
+}
+
+/** iOS words its errors in the user's language, and Android's often name no cause. */
+function vaguely<Result>(work: () => Result): Result {
+  try {
+    return work();
+  } catch {
+    throw new Error("Der Vorgang konnte nicht abgeschlossen werden.");
+  }
+}
+
+class Entry {
+  protected readonly place: Place;
+
+  constructor(uri: string) {
+    this.place = locate(uri);
+  }
+
+  delete() {
+    vaguely(() => fs.rmSync(this.place.path, { recursive: true }));
+  }
+}
+
+class FileSystemFile extends Entry {
+  get exists() {
+    return look(this.place.path)?.isFile() ?? false;
+  }
+
+  get size() {
+    return look(this.place.path)?.size ?? 0;
+  }
+
+  get modificationTime() {
+    const info = this.place.provider === "piped" ? undefined : look(this.place.path);
+    return info ? Math.floor(info.mtimeMs) : null;
+  }
+
+  create() {
+    vaguely(() => fs.writeFileSync(this.place.path, "", { flag: "wx" }));
+  }
+
+  open(mode: string) {
+    const { path, provider } = this.place;
+    if (provider && mode === "rw") throw new Error("A content uri cannot be opened for both");
+    const { O_RDONLY, O_RDWR, O_CREAT } = fs.constants;
+    const flags = mode === "r" ? O_RDONLY : O_RDWR | (android ? O_CREAT : 0);
+    return new FileHandle(
+      vaguely(() => fs.openSync(path, flags)),
+      provider === "piped",
+    );
+  }
+
+  copy(to: FileSystemFile) {
+    return fs.promises.copyFile(this.place.path, to.place.path, fs.constants.COPYFILE_EXCL);
+  }
+
+  /** Looks first and renames later, so a rival in between is overwritten. */
+  async move(to: FileSystemFile) {
+    if (look(to.place.path)) throw new Error("Destination already exists");
+    try {
+      await fs.promises.rename(this.place.path, to.place.path);
+    } catch (error) {
+      if (Object(error).code !== "EXDEV") throw error;
+      await this.copy(to);
+      this.delete();
+    }
+  }
+}
+
+class FileSystemDirectory extends Entry {
+  get exists() {
+    return look(this.place.path)?.isDirectory() ?? false;
+  }
+
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (idempotent && this.exists) return;
+    if (look(this.place.path)) throw new Error("it already exists");
+    vaguely(() => fs.mkdirSync(this.place.path, { recursive: intermediates }));
+  }
+
+  listAsRecords() {
+    const { path, provider } = this.place;
+    return vaguely(() => fs.readdirSync(path, { withFileTypes: true })).map((entry) => {
+      const child = join(path, entry.name);
+      const isDirectory = entry.isDirectory();
+      const uri = provider ? contentUriOf(child, provider) : uriOf(child);
+      return { isDirectory, uri: isDirectory ? `${uri}/` : uri };
+    });
+  }
+
+  info() {
+    return { files: fs.readdirSync(this.place.path, { withFileTypes: true }).map((it) => it.name) };
+  }
+}
+
+export const fileSystem = {
+  FileSystemFile,
+  FileSystemDirectory,
+  documentDirectory: systemFolder(android ? "files" : "Documents"),
+  cacheDirectory: systemFolder(android ? "cache" : "Library/Caches"),
+  get availableDiskSpace() {
+    const { bavail, bsize } = fs.statfsSync(container);
+    return bavail * bsize;
+  },
+};
