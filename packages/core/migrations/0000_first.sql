@@ -65,6 +65,7 @@ CREATE TABLE `transfer_items` (
 	`sha256` text,
 	`error_code` text,
 	`saved_as` text,
+	`hidden` integer DEFAULT false NOT NULL,
 	PRIMARY KEY(`transfer_id`, `position`)
 );
 --> statement-breakpoint
