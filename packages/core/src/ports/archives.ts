@@ -2,8 +2,13 @@
 export interface Archives {
   /** Packs the contents of a folder, encrypted with AES-256 if a password is given. */
   zip(folder: string, to: string, password?: string): Promise<void>;
-  /** The size that the archive declares for its contents. */
-  unpackedSize(archive: string): Promise<number>;
-  /** Unpacks into an empty folder, and never outside it. */
-  unzip(archive: string, folder: string, password?: string): Promise<void>;
+  /**
+   * Unpacks into an empty folder, and never outside it. `checkSize` first gets the size that the
+   * archive declares for its contents, and stops the unpacking by rejecting.
+   */
+  unzip(
+    archive: string,
+    folder: string,
+    options: { password?: string; checkSize(bytes: number): Promise<void> },
+  ): Promise<void>;
 }

@@ -91,6 +91,8 @@ export const transferItems = sqliteTable(
     errorCode: text("error_code").$type<FailureCode>(),
     /** Incoming: its path in the inbox, stored before the move so that a crash repeats nothing. */
     savedAs: text("saved_as"),
+    /** Its file is in the private folder, so History does not show it. */
+    hidden: flag("hidden"),
   },
   (table) => [primaryKey({ columns: [table.transferId, table.position] })],
 );

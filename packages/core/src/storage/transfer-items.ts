@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, sql } from "drizzle-orm";
+import { and, asc, between, eq, sql } from "drizzle-orm";
 import type { Page } from "../api/transfers";
 import type { Database } from "../ports/platform";
 import type { RootNames } from "../transfer/inbox-placer";
@@ -55,13 +55,20 @@ export function updateItems(database: Database, transferId: string, items: reado
       error_code = excluded.error_code, saved_as = excluded.saved_as`);
 }
 
-export function selectItems(database: Database, transferId: string, page: Page): StoredItem[] {
+/** A page counts positions, so one without the hidden items may be short. */
+export function selectItems(
+  database: Database,
+  transferId: string,
+  { offset, limit }: Page,
+  withHidden = true,
+): StoredItem[] {
+  const isInPage = between(transferItems.position, offset, offset + limit - 1);
+  const isShown = withHidden ? undefined : eq(transferItems.hidden, false);
   return database
     .select()
     .from(transferItems)
-    .where(and(eq(transferItems.transferId, transferId), gte(transferItems.position, page.offset)))
+    .where(and(eq(transferItems.transferId, transferId), isInPage, isShown))
     .orderBy(asc(transferItems.position))
-    .limit(page.limit)
     .all()
     .map((row) => ({
       index: row.position,

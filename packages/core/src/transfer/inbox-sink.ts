@@ -170,8 +170,9 @@ export class InboxSink implements ItemSink {
 
   private async isInPlace(item: Item): Promise<boolean> {
     const uri = this.savedUri(item);
-    const info = uri && (await this.files.stat(uri));
-    if (!info || info.kind !== "file" || info.size !== item.size) return false;
+    if (uri === null) return false;
+    const info = await this.files.stat(uri);
+    if (info?.kind !== "file" || info.size !== item.size) return false;
     const hash = new RunningHash(this.context.platform.crypto, item.size);
     try {
       await this.withReader(uri, (reader) =>

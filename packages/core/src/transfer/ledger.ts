@@ -103,8 +103,9 @@ export class Ledger {
   }
 
   isUnowned({ owner, id }: TransferRow): boolean {
-    const { self, isAlive } = this.platform.processes;
-    return owner === null || (owner === self ? !this.running.has(id) : !isAlive(owner));
+    const { processes } = this.platform;
+    if (owner === null) return true;
+    return owner === processes.self ? !this.running.has(id) : !processes.isAlive(owner);
   }
 
   get(id: string): TransferRow | undefined {

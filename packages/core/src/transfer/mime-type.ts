@@ -1,0 +1,5 @@
+import mime from "mime";
+
+export function mimeTypeOf(path: string): string {
+  return mime.getType(path) ?? "application/octet-stream";
+}
