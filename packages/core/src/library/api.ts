@@ -71,7 +71,7 @@ export interface VaultApi {
 export type ToolName = "compress" | "convert" | "strip" | "zip" | "unzip";
 
 export interface ToolResult {
-  /** The paths of the new files and folders, as Files shows them. */
+  /** The paths of the new files, as Files shows them. */
   saved: string[];
   failed: { name: string; code: FailureCode; detail: string | null }[];
   /** Photos that had to become JPEGs to be cleaned. */

@@ -1,6 +1,7 @@
-import mime from "mime";
 import { Failure } from "../failure";
 import type { Platform } from "../ports/platform";
+import { kindOf } from "../transfer/item-kind";
+import { splitExtension } from "../transfer/paths";
 import { damaged, unsupported } from "./byte-source";
 import { formatOf, type MediaFormat } from "./format";
 import { stripMetadata } from "./strip";
@@ -14,8 +15,8 @@ const VIDEO_FORMATS = new Set<MediaFormat | null>(["movie", "other-video"]);
 /** A GIF would lose its animation. */
 const PHOTO_FORMATS = new Set<MediaFormat | null>(["jpeg", "png", "webp", "heif", "other-photo"]);
 const CLEANABLE_NAME = /\.(jpe?g|png|webp|gif|hei[cf]|avif|mp4|m4v|mov)$/i;
-/** Drawings and source code that the list of types takes for images and videos. */
-const NOT_FROM_A_CAMERA = /\.(svgz?|ico|m?ts)$/i;
+/** Drawings and source code that share a group with photos and videos. */
+const NOT_FROM_A_CAMERA = /\.(svg|mts)$/i;
 
 export interface MediaFile {
   source: string;
@@ -98,7 +99,7 @@ export class Workbench {
     else await media.toJpeg(file.source, source, photo);
     const made = await files.stat(source);
     if (!made?.size) throw damaged();
-    return { source, path: `${file.path.replace(/\.[^./]+$/, "")}.${extension}`, size: made.size };
+    return { source, path: `${splitExtension(file.path)[0]}.${extension}`, size: made.size };
   }
 
   private async newUri(extension: string): Promise<string> {
@@ -112,5 +113,5 @@ export class Workbench {
 }
 
 function isNamedLikeMedia(path: string): boolean {
-  return /^(image|video)\//.test(mime.getType(path) ?? "") && !NOT_FROM_A_CAMERA.test(path);
+  return ["photo", "video"].includes(kindOf(path)) && !NOT_FROM_A_CAMERA.test(path);
 }
