@@ -1,5 +1,5 @@
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
-import type { Archives, Archives } from "./archives";
+import type { Archives } from "./archives";
 import type { Clock } from "./clock";
 import type { AppCrypto } from "./crypto";
 import type { Discovery } from "./discovery";
@@ -46,7 +46,6 @@ export interface Platform {
   secrets: Secrets;
   processes: Processes;
   media?: MediaTools;
-  archives?: Archives;
   archives?: Archives;
   /** An upright JPEG without metadata, 320 px long and under 32 KiB. Null if it cannot be made. */
   thumbnail?(uri: string, kind: "photo" | "video"): Promise<Uint8Array | null>;
