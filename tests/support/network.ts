@@ -118,6 +118,11 @@ export class Host extends Namespace {
     return { sent: stats64.tx.bytes, received: stats64.rx.bytes };
   }
 
+  connectionsAccepted(): number {
+    const counter = exec(this.wrap(["nstat", "-asz", "TcpPassiveOpens"]));
+    return Number(/TcpPassiveOpens\s+(\d+)/.exec(counter)?.[1]);
+  }
+
   private filter(name: string, rule: string, on = true): void {
     const chain = `chain in { type filter hook input priority 0; iifname ${LINK} ${rule}; }`;
     const table = `table ip ${name}`;
