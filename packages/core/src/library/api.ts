@@ -39,7 +39,7 @@ export interface FileListing {
 export interface FilesApi {
   list(query: FileQuery, page: Page): Promise<FileListing>;
   get(fileId: string): Promise<LibraryFile>;
-  /** A message whole, or the start of a longer text file. */
+  /** Stops at the size limit of a message. */
   readText(fileId: string): Promise<{ text: string; isComplete: boolean }>;
   remove(fileId: string): Promise<void>;
 }

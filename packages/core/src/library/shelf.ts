@@ -11,8 +11,6 @@ import { foldText } from "../util/fold-text";
 import type { FileRow } from "./catalogue";
 import { setHiddenInHistory } from "./history-privacy";
 
-const TEXT_PREVIEW_BYTES = 256 * 1024;
-
 /** Reads, deletes and moves the files that Files and the Private Folder list. */
 export class Shelf {
   constructor(
@@ -27,12 +25,10 @@ export class Shelf {
   }
 
   async readText(fileId: string): Promise<{ text: string; isComplete: boolean }> {
-    const row = this.find(fileId);
-    const reader = await this.platform.files.openReader(row.localUri);
+    const reader = await this.platform.files.openReader(this.find(fileId).localUri);
     try {
-      const most = row.isMessage ? LIMITS.textBytes : TEXT_PREVIEW_BYTES;
-      const bytes = await reader.read(0, Math.min(reader.size, most));
-      return { text: fromUtf8(bytes), isComplete: reader.size <= most };
+      const bytes = await reader.read(0, Math.min(reader.size, LIMITS.textBytes));
+      return { text: fromUtf8(bytes), isComplete: reader.size <= LIMITS.textBytes };
     } finally {
       await reader.close();
     }

@@ -1,0 +1,2 @@
+/** A page cannot keep itself out of screenshots. */
+export function useScreenShield(): void {}
