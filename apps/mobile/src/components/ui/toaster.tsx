@@ -1,0 +1,4 @@
+/** Phones show toasts natively. */
+export function Toaster() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { connectWindow } from "@dfs/computer/window/client";
+
+export const windowClient = connectWindow();
