@@ -1,4 +1,4 @@
-import nodeCrypto from "node:crypto";
+import nodeCrypto, { type CipherGCMTypes } from "node:crypto";
 import type { AppCrypto } from "@dfs/core/ports/crypto";
 import { createNodeStyleCrypto } from "@dfs/core/ports/node-style-crypto";
 import { HashThread } from "./hash-thread";
@@ -12,7 +12,14 @@ let thread: HashThread | undefined;
 let largeBytes = 0;
 
 export function createNodeCrypto(): AppCrypto {
-  const inline = createNodeStyleCrypto(nodeCrypto);
+  const inline = createNodeStyleCrypto({
+    ...nodeCrypto,
+    // Node's types demand a tag length for ChaCha20, though both ciphers default to 16 bytes.
+    createCipheriv: (name, key, nonce) =>
+      nodeCrypto.createCipheriv(name as CipherGCMTypes, key, nonce),
+    createDecipheriv: (name, key, nonce) =>
+      nodeCrypto.createDecipheriv(name as CipherGCMTypes, key, nonce),
+  });
   return {
     ...inline,
     createHasher(expectedBytes) {
