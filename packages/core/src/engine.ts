@@ -61,21 +61,15 @@ export async function createEngine(
   };
 
   let stopWatching: Cancel[] = [];
-  let telling: Promise<void> | undefined;
-  let isStale = false;
+  let isTellingDue = false;
   /** Changes come in bursts, and each snapshot costs a query. */
-  const tellNearby = () => {
-    isStale = true;
-    telling ??= (async () => {
-      await platform.clock.breathe();
-      while (isStale && stopWatching.length > 0) {
-        isStale = false;
-        await api.devices
-          .nearby()
-          .then((list) => events.emit({ type: "nearby", nearby: list }), ignore);
-      }
-      telling = undefined;
-    })();
+  const tellNearby = async () => {
+    if (isTellingDue) return;
+    isTellingDue = true;
+    await platform.clock.breathe();
+    isTellingDue = false;
+    if (stopWatching.length > 0)
+      events.emit({ type: "nearby", nearby: await api.devices.nearby() });
   };
 
   return {
@@ -86,7 +80,7 @@ export async function createEngine(
     async start({ listen, adopt }) {
       if (stopWatching.length === 0) {
         stopWatching = [
-          nearby.changed.subscribe(tellNearby),
+          nearby.changed.subscribe(() => tellNearby().catch(ignore)),
           platform.network.onChange(() => api.devices.refresh().catch(ignore)),
         ];
       }

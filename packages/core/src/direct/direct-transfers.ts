@@ -236,13 +236,16 @@ export class DirectTransfers {
     // One that has not got as far as a code or an offer is not in the database yet.
     const twin = fromPeer.find((row) => row.offerId === offerId);
     const earlier = twin && this.sessions.get(twin.id);
-    if (earlier instanceof IncomingSession) return earlier.attach(channel);
-    if (fromPeer.filter((row) => row.acceptedAt === null).length >= LIMITS.openOffersPerDevice) {
-      return reply(channel, { status: "failed", code: "busy" });
+    const unanswered = fromPeer.filter((row) => row.acceptedAt === null);
+    if (earlier instanceof IncomingSession) {
+      earlier.attach(channel);
+    } else if (unanswered.length >= LIMITS.openOffersPerDevice) {
+      reply(channel, { status: "failed", code: "busy" });
+    } else {
+      const record = this.context.ledger.create({ direction: "in", mode: "nearby", peer, offerId });
+      record.row.attempt = attempt;
+      this.startReceiving(record, { asksForRetry: false, isRetry: false }).attach(channel);
     }
-    const record = this.context.ledger.create({ direction: "in", mode: "nearby", peer, offerId });
-    record.row.attempt = attempt;
-    this.startReceiving(record, { asksForRetry: false, isRetry: false }).attach(channel);
   }
 }
 
