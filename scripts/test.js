@@ -7,7 +7,7 @@ import { exportWindow } from "./window-export.js";
 const packages = ["packages", "apps"].flatMap((parent) =>
   readdirSync(join(ROOT, parent)).map((name) => `${parent}/${name}`),
 );
-const typed = [...packages, "tests", "bench"].filter((folder) =>
+const typed = [...packages, "packages/core/src/testing", "tests"].filter((folder) =>
   existsSync(join(ROOT, folder, "tsconfig.json")),
 );
 const vitest = (/** @type {string} */ project) => run(["vitest", "run", "--project", project]);

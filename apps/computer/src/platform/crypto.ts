@@ -1,4 +1,4 @@
-import nodeCrypto, { type CipherGCMTypes } from "node:crypto";
+import nodeCrypto, { type CipherGCMTypes, type KeyObject } from "node:crypto";
 import type { AppCrypto } from "@dfs/core/ports/crypto";
 import { createNodeStyleCrypto } from "@dfs/core/ports/node-style-crypto";
 import { HashThread } from "./hash-thread";
@@ -12,13 +12,17 @@ let thread: HashThread | undefined;
 let largeBytes = 0;
 
 export function createNodeCrypto(): AppCrypto {
-  const inline = createNodeStyleCrypto({
+  const inline = createNodeStyleCrypto<KeyObject>({
     ...nodeCrypto,
     // Node's types demand a tag length for ChaCha20, though both ciphers default to 16 bytes.
     createCipheriv: (name, key, nonce) =>
       nodeCrypto.createCipheriv(name as CipherGCMTypes, key, nonce),
     createDecipheriv: (name, key, nonce) =>
       nodeCrypto.createDecipheriv(name as CipherGCMTypes, key, nonce),
+    createPrivateKey: (input) =>
+      nodeCrypto.createPrivateKey({ ...input, key: Buffer.from(input.key) }),
+    createPublicKey: (input) =>
+      nodeCrypto.createPublicKey({ ...input, key: Buffer.from(input.key) }),
   });
   return {
     ...inline,
