@@ -10,6 +10,8 @@ export const ROOM_LIMITS = {
   drops: 20_000,
   /** In all drops together. */
   items: LIMITS.itemsPerOffer,
+  /** Separate stretches of items in one request. */
+  runs: 10_000,
   thumbnailBytes: 32 * KIB,
   /** In one room. Later photos go without. */
   thumbnails: 20_000,
@@ -17,6 +19,8 @@ export const ROOM_LIMITS = {
   lanesPerMember: 32,
   /** A QR session ends this long after its last use. */
   qrIdleMs: 15 * 60_000,
+  /** A room whose app has not run for this long is closed instead of brought back. */
+  dormantMs: 24 * 60 * 60_000,
   /** An upload whose sender is gone for this long is marked as abandoned. */
   abandonMs: 30_000,
   /** Silence for this long means a dead link. A crowded Wi-Fi can stall one for seconds. */

@@ -13,8 +13,8 @@ export interface SiteParts {
   crypto: Crypto;
   clock: Clock;
   page: GuestPage;
-  /** A browser's byte stream, to be treated like any new socket. */
-  onStream(socket: Socket): void;
+  /** A browser's byte stream, to be treated like any new socket, and the socket of its GET. */
+  onStream(stream: Socket, down: Socket): void;
 }
 
 /** All that HTTP offers: the page, and byte streams for its encrypted channel. */
@@ -68,7 +68,7 @@ export class Site {
     const down = connection.answerEndlessly(preamble);
     const stream = new ServerStream(down, secret, () => this.streams.delete(id));
     this.streams.set(id, stream);
-    this.parts.onStream(stream);
+    this.parts.onStream(stream, down);
   }
 
   private agree(privateKey: Uint8Array, theirKey: string): Uint8Array | undefined {

@@ -53,6 +53,8 @@ export interface Upload {
 }
 
 export interface Download {
+  /** A uuid that stays the same when this download is resumed. Random by default. */
+  id?: string;
   dropId: string;
   /** Which of the drop's items, ascending. */
   indexes: number[];
@@ -67,7 +69,10 @@ export interface Download {
 
 /** It waits its turn, and goes on by itself through reconnects. */
 export interface Job {
-  /** Resolves when every item is `done` or `failed`. Rejects with `no-space`, `withdrawn`... */
+  /**
+   * Resolves when every item is `done` or `failed`. Rejects with `no-space`, `withdrawn`,
+   * `cancelled`... After `abandoned`, download the same items again once the drop is back.
+   */
   finished: Promise<void>;
   cancel(): void;
 }

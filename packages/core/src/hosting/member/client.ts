@@ -1,0 +1,142 @@
+import type { CodeServices } from "../../channel/code-check";
+import { cleanName } from "../../channel/identity";
+import type { Lane } from "../../channel/lane";
+import { Failure } from "../../failure";
+import { CHUNK_BYTES, LIMITS } from "../../limits";
+import { totalSize } from "../../transfer/item";
+import { receiveItemList } from "../../transfer/item-list";
+import { ItemReceiver } from "../../transfer/item-receiver";
+import { fromUtf8 } from "../../util/bytes";
+import { Emitter } from "../../util/emitter";
+import { newId } from "../../util/ids";
+import type { FeedItem } from "../feed";
+import { feedItemOf } from "../feed-items";
+import { ROOM_LIMITS } from "../limits";
+import { GetText, GetThumbnail, ListItems, Withdraw } from "../messages";
+import type { ClientEvent, ClientOptions, RoomClient } from "./client-types";
+import { Connection } from "./connection";
+import { FeedMirror } from "./feed-mirror";
+import { Jobs } from "./jobs";
+import { createSender, download, readPieces, requestRuns, upload } from "./requests";
+
+/** What all members together may have in flight from the host, which holds it in memory. */
+const SHARED_WINDOW_BYTES = 32 * CHUNK_BYTES;
+
+/** An app passes its own `codes`, so that the six digits join its queue of questions. */
+export function createRoomClient(options: ClientOptions, codes?: CodeServices): RoomClient {
+  const { crypto } = options;
+  const events = new Emitter<ClientEvent>();
+  const jobs = new Jobs();
+  const lists = new Map<string, Promise<FeedItem[]>>();
+
+  const feed = new FeedMirror({
+    onChange(changed, removed) {
+      for (const dropId of removed) lists.delete(dropId);
+      if (changed.some(({ status }) => status !== "arriving")) jobs.reconsider();
+      events.emit({ type: "feed", changed, removed });
+    },
+  });
+  const connection = new Connection(
+    options,
+    {
+      onWelcome: (channel) => feed.follow(channel.main),
+      onOpen(channel) {
+        feed.caughtUp();
+        jobs.open(channel);
+      },
+      onState(state) {
+        if (state.status === "ended") jobs.end(new Failure(state.errorCode ?? "connection-lost"));
+        events.emit({ type: "state", state });
+      },
+    },
+    codes,
+  );
+
+  const lookUp = <T>(ask: (main: Lane, lane: Lane) => Promise<T>) =>
+    jobs.add(
+      () => "lookup",
+      async ({ main, openLane }) => ask(main, openLane()),
+    ).finished;
+
+  const fetchList = (dropId: string) =>
+    lookUp(async (main, lane) => {
+      const drop = feed.get(dropId);
+      if (!drop) throw new Failure("withdrawn");
+      const items = receiveItemList(lane, drop.itemCount);
+      main.send(ListItems, { lane: lane.id, dropId });
+      return (await items).map(feedItemOf);
+    });
+
+  const windowBytes = () => {
+    const online = connection.state.members.filter((member) => member.online).length;
+    return Math.min(Math.max(SHARED_WINDOW_BYTES / online, CHUNK_BYTES), 8 * CHUNK_BYTES) | 0;
+  };
+
+  return {
+    state: () => connection.state,
+    feed: () => feed.list(),
+    subscribe: events.subscribe,
+    answerCode: (same) => connection.answerCode(same),
+    reconnect: () => connection.reconnect(),
+    leave: () => connection.end(true),
+    stop: () => connection.end(false),
+
+    rename(name) {
+      if (!cleanName(name)) throw new Failure("bad-name");
+      connection.rename(cleanName(name));
+    },
+
+    async items(dropId) {
+      const drop = feed.get(dropId);
+      if (drop && drop.preview.length === drop.itemCount) return drop.preview;
+      const list = lists.get(dropId) ?? fetchList(dropId);
+      lists.set(dropId, list);
+      list.catch(() => lists.delete(dropId));
+      return list;
+    },
+
+    thumbnail: (dropId, index) =>
+      lookUp(async (main, lane) => {
+        main.send(GetThumbnail, { lane: lane.id, dropId, index });
+        const jpeg = await readPieces(lane, ROOM_LIMITS.thumbnailBytes);
+        return jpeg.length > 0 ? jpeg : null;
+      }),
+
+    text: (dropId, index) =>
+      lookUp(async (main, lane) => {
+        main.send(GetText, { lane: lane.id, dropId, index });
+        return fromUtf8(await readPieces(lane, LIMITS.textBytes));
+      }),
+
+    withdraw: (dropId, indexes) =>
+      lookUp(async (main, lane) => {
+        main.send(Withdraw, { lane: lane.id, dropId, runs: indexes ? requestRuns(indexes) : null });
+        await readPieces(lane, 0);
+      }),
+
+    upload(job) {
+      const sender = createSender(crypto, job);
+      const { finished, cancel } = jobs.add(
+        () => "upload",
+        (attempt) => upload(attempt, job, sender),
+      );
+      return { cancel, finished: finished.finally(() => sender.dispose()) };
+    },
+
+    download(job) {
+      const { dropId, items, sink, id = newId(crypto) } = job;
+      const receiver = new ItemReceiver(items, {
+        crypto,
+        sink,
+        windowBytes: windowBytes(),
+        onChange: (item) => job.onItem?.(item),
+      });
+      const size = totalSize(items) > CHUNK_BYTES ? "large" : "small";
+      const { finished, cancel } = jobs.add(
+        () => (feed.get(dropId)?.status === "arriving" ? "arriving" : size),
+        (attempt) => download(attempt, { ...job, id }, receiver),
+      );
+      return { cancel, finished: finished.finally(() => receiver.dispose()) };
+    },
+  };
+}
