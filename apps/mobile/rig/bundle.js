@@ -33,8 +33,8 @@ const asOnAPhone = {
     bundler.onResolve({ filter: /^buffer$/ }, ({ importer }) =>
       /react-native-/.test(importer) ? { path: createRequire(importer).resolve("buffer/") } : null,
     );
-    // Loaded in development builds only.
-    bundler.onResolve({ filter: /^expo\/devtools$|^expo-asset$/ }, () => ({
+    // The computer's window, and what only development builds and screens load.
+    bundler.onResolve({ filter: /\/open-window$|^expo\/devtools$|^expo-asset$/ }, () => ({
       path: join(RIG, "shims/absent.cjs"),
     }));
   },
@@ -54,10 +54,9 @@ const COMMON = {
 /**
  * @param {string} entry A file of this folder.
  * @param {string} folder
- * @param {string[]} [external] Packages left for the caller's runtime to load.
  * @returns {Promise<import("../../../bin/build-cache.js").Built>}
  */
-export async function bundleRig(entry, folder, external = []) {
+export async function bundleRig(entry, folder) {
   const thread = await build({ ...COMMON, entryPoints: [join(RIG, "native/tcp-thread.ts")] });
   const main = await build({
     ...COMMON,
@@ -67,14 +66,14 @@ export async function bundleRig(entry, folder, external = []) {
     loader: { ".js": "jsx" },
     tsconfigRaw: {},
     plugins: [asOnAPhone],
-    external,
     define: {
       __DEV__: "false",
       "import.meta.url": ANCHOR,
       TCP_THREAD_SOURCE: JSON.stringify(thread.outputFiles?.[0]?.text),
     },
+    // Some libraries write to `module` beside their ES exports, which Metro allows.
     banner: {
-      js: `import{createRequire as __createRequire}from"node:module";const require=__createRequire(${ANCHOR});`,
+      js: `import{createRequire as __createRequire}from"node:module";const require=__createRequire(${ANCHOR}),module={};`,
     },
     outdir: folder,
     entryNames: "[name]-[hash]",

@@ -26,7 +26,10 @@ function search() {
 }
 
 zeroconf.on("resolved", ({ addresses = [], port, txt = {} }) => {
-  for (const browser of browsers) browser.onSighting({ hosts: addresses, port, txt });
+  // Android may give a lone IPv6 address, which other phones listen on too.
+  const ipv4 = addresses.filter((address) => !address.includes(":"));
+  const hosts = ipv4.length > 0 ? ipv4 : addresses;
+  for (const browser of browsers) browser.onSighting({ hosts, port, txt });
 });
 
 zeroconf.on("error", ({ message }) => {

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { nextDialId, nextListenerId, type TcpHandlers, tcp, tcpHandlers } from "./native-tcp";
 import { withRouteTo } from "./network";
 import { adoptSocket } from "./tcp-socket";
+import { createTurns } from "./turns";
 
 /** A dead address holds up every dial behind it, and a live one on the LAN answers far sooner. */
 const ANDROID_DIAL_MS = 2000;
@@ -57,23 +58,6 @@ function listen(port: number, onSocket: (socket: Socket) => void): Promise<Liste
     });
     tcp.listen(id, { host: "0.0.0.0", port, reuseAddress: true });
   });
-}
-
-/** Runs one job at a time, the newest first, so that a tap does not wait for a round of probes. */
-function createTurns() {
-  const waiting: (() => void)[] = [];
-  let busy = false;
-  return async <Result>(job: () => Promise<Result>): Promise<Result> => {
-    if (busy) await new Promise<void>((go) => waiting.push(go));
-    busy = true;
-    try {
-      return await job();
-    } finally {
-      const next = waiting.pop();
-      if (next) next();
-      else busy = false;
-    }
-  };
 }
 
 const inTurn = createTurns();

@@ -1,0 +1,11 @@
+// All that the tests reach inside the bundle.
+export { i18n } from "@lingui/core";
+export { followAppLife } from "../../src/platform/life/app-life";
+export { mediaTools, thumbnail } from "../../src/platform/ports/media-tools";
+export { createPhonePlatform } from "../../src/platform/ports/phone-platform";
+export { resolvePath, resolveUri } from "../../src/platform/ports/uris";
+export { deviceEvents, handset } from "../handset";
+export { contentUriOf } from "../native/documents";
+export { foregroundService } from "../native/notifications";
+export { liveStatements } from "../native/sqlite";
+export { reclaimSockets, stopTcpThread } from "../native/tcp-sockets";

@@ -1,0 +1,35 @@
+import { clockContract } from "@dfs/core/contracts/clock";
+import { appCryptoContract } from "@dfs/core/contracts/crypto";
+import { databaseContract } from "@dfs/core/contracts/database";
+import { discoveryContract } from "@dfs/core/contracts/discovery";
+import { filesContract } from "@dfs/core/contracts/files";
+import { secretsContract } from "@dfs/core/contracts/secrets";
+import { socketsContract } from "@dfs/core/contracts/sockets";
+import { SYSTEMS, startPlatform } from "../../../rig/testing/phone";
+
+const host = "127.0.0.1";
+
+appCryptoContract("phone", async () => (await startPlatform()).crypto);
+clockContract("phone", async () => ({
+  clock: (await startPlatform()).clock,
+}));
+databaseContract("phone", async () => (await startPlatform()).database);
+secretsContract("phone", async () => (await startPlatform()).secrets);
+
+for (const os of SYSTEMS) {
+  filesContract(os, async () => {
+    const { files, folders } = await startPlatform({ os });
+    await files.ensureFolder(folders.inbox);
+    return { files, folder: folders.inbox, setsDates: false };
+  });
+
+  socketsContract(os, async () => {
+    const { sockets } = await startPlatform({ os });
+    return { server: sockets, client: sockets, host };
+  });
+
+  discoveryContract(os, async () => {
+    const { discovery } = await startPlatform({ os });
+    return { publisher: discovery, browser: discovery, host };
+  });
+}
