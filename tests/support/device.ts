@@ -6,8 +6,8 @@ import type { Run, RunEvent, RunOptions } from "./run.ts";
 
 const inCheckout = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-/** Programs that take the arguments of `dfs`. */
-export const COMMAND = [process.execPath, inCheckout("bin/dfs.js")];
+/** Programs that take the arguments of `dfs`. `DFS_PROGRAM` names another build to test. */
+export const COMMAND = [process.execPath, process.env.DFS_PROGRAM ?? inCheckout("bin/dfs.js")];
 export const PHONE_RIG = [process.execPath, "--jitless", inCheckout("apps/mobile/rig/dfs.js")];
 
 export interface DeviceOptions {

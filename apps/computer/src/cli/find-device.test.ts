@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { asAddress, matchDevices } from "./find-device";
 
 test.each([
-  [" 192.168.1.20 ", "192.168.1.20"],
+  [" 192.168.001.020 ", "192.168.1.20:47800"],
   ["http://192.168.1.20:47800/", "192.168.1.20:47800"],
   ["192.168.1.20 : 47800", "192.168.1.20:47800"],
   ["laptop.local:47800", "laptop.local:47800"],

@@ -1,7 +1,7 @@
-import { isIPv4 } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Device, Nearby } from "@dfs/core/api/devices";
 import type { Engine } from "@dfs/core/engine";
+import { formatAddress, parseAddress } from "@dfs/core/nearby/address";
 import { foldText } from "@dfs/core/util/fold-text";
 import { ignore } from "@dfs/core/util/ignore";
 import { FAILURE_WORDING } from "@dfs/view/wording";
@@ -11,13 +11,12 @@ const SEARCH_MS = 5000;
 /** How long a second device of the same name gets to show up. */
 const NAMESAKE_MS = 400;
 
-/** The address in what the user typed or pasted, or null if that is a name. */
+const ADDRESS_SIGNS = /:\/\/|^localhost\/?$|^\d+([.,。]\d+){2,}\/?$|^\S+ ?: ?\d+\/?$/i;
+
+/** `HOST:PORT`, or null if the user typed a name. A mistyped address throws `bad-address`. */
 export function asAddress(typed: string): string | null {
-  const text = typed.trim().replace(/^https?:\/\//i, "");
-  if (text.includes("://")) return text;
-  const address = text.replace(/\/+$/, "").replace(/\s*:\s*/, ":");
-  const isHost = isIPv4(address) || /^localhost$/i.test(address);
-  return isHost || /^[\w.-]+:\d+$/.test(address) ? address : null;
+  const isAddress = ADDRESS_SIGNS.test(typed.normalize("NFKC").trim());
+  return isAddress ? formatAddress(parseAddress(typed)) : null;
 }
 
 /** Case, accents, spacing and the kind of apostrophe do not count. */
@@ -41,8 +40,7 @@ export function matchDevices(devices: Device[], typed: string): Device[] {
 
 /** A device to talk to, by name, id or address. */
 export async function findDevice(engine: Engine, typed: string): Promise<Device> {
-  const address = asAddress(typed);
-  if (address) return engine.api.devices.connect(address);
+  if (asAddress(typed)) return engine.api.devices.connect(typed);
 
   const online = ({ devices }: Nearby) => matchDevices(devices, typed).filter((d) => d.online);
   await engine.start({ listen: false, adopt: [] });

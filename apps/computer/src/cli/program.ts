@@ -99,6 +99,14 @@ function addTransferCommands(program: Command, run: Run): void {
         (await import("./commands/history")).history(shell, id, options),
       ),
     );
+
+  program
+    .command("cancel")
+    .description("give up an interrupted transfer, and free its unfinished files")
+    .argument("<id>", "as in dfs history", parseName)
+    .action((id, _, command) =>
+      run(command, async (shell) => (await import("./commands/history")).cancel(shell, id)),
+    );
 }
 
 function addDeviceCommands(program: Command, run: Run): void {

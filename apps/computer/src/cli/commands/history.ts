@@ -1,6 +1,7 @@
 import type { Transfer, TransferItem, TransfersApi } from "@dfs/core/api/transfers";
+import { toFailure } from "@dfs/core/failure";
 import { formatSize } from "@dfs/view/format";
-import { ITEM_STATUS, TRANSFER_STATUS } from "@dfs/view/status";
+import { hasEnded, ITEM_STATUS, TRANSFER_STATUS } from "@dfs/view/status";
 import { FAILURE_WORDING } from "@dfs/view/wording";
 import dayjs from "dayjs";
 import { describeItems } from "../describe";
@@ -32,6 +33,24 @@ export function history(
     } else {
       printTransfers(output, await transfers.history(limit ? { offset: 0, limit } : undefined));
     }
+    return EXIT.completed;
+  });
+}
+
+/** Gives up a transfer that nothing is running, and frees its unfinished files. */
+export function cancel(shell: Shell, typed: string): Promise<ExitCode> {
+  return withEngine(shell, async ({ api: { transfers } }) => {
+    const { id, status, canRetry } = await findTransfer(transfers, typed);
+    if (hasEnded(status) && !canRetry) {
+      throw new CommandError(EXIT.usage, `That transfer has already ended as ${status}.`);
+    }
+    await transfers.cancel(id).catch((error) => {
+      if (toFailure(error).code !== "busy") throw error;
+      const hint = "Cancel it there, or stop that program and try again.";
+      throw new CommandError(EXIT.usage, "Another dfs is running that transfer.", hint);
+    });
+    shell.output.event("status", { status: "cancelled", transferId: id });
+    shell.output.note("Cancelled.");
     return EXIT.completed;
   });
 }

@@ -3,10 +3,9 @@ import type { Engine } from "@dfs/core/engine";
 import { Failure } from "@dfs/core/failure";
 import { hasEnded } from "@dfs/view/status";
 import { CommandError, EXIT, type ExitCode, exitOfTransfer } from "../exit";
-import { asAddress, findDevice } from "../find-device";
+import { findDevice } from "../find-device";
 import { createDraft, type DraftOptions, toPicks } from "../picks";
 import { answerQuestions } from "../questions";
-import { reportError } from "../report-error";
 import { Interrupted, type Shell, withEngine } from "../shell";
 import { watchTransfers } from "../watch-transfers";
 
@@ -35,10 +34,8 @@ export async function send(shell: Shell, paths: string[], options: SendOptions):
       await engine.api.drafts.discard(draft.id);
       throw new Failure("nothing-to-send");
     }
-    if (asAddress(options.to)) searchOnceLost(shell, engine);
-    const ending = nextEnding(engine);
-    await engine.api.transfers.send(draft.id, device.id);
-    const transfer = await ending;
+    const { id } = await engine.api.transfers.send(draft.id, device.id);
+    const transfer = await endingOf(engine, id);
     stopAsking();
     await stopWatching();
     if (transfer.canRetry) output.note("Run the same command again to send what is missing.");
@@ -49,24 +46,12 @@ export async function send(shell: Shell, paths: string[], options: SendOptions):
   });
 }
 
-/** This process runs one send. An older one that it replaces may end first. */
-function nextEnding(engine: Engine): Promise<Transfer> {
-  return new Promise((resolve) => {
-    let ownId: string | undefined;
-    engine.subscribe((event) => {
-      if (event.type !== "transfer") return;
-      const { id, status, errorCode } = event.transfer;
-      if (!hasEnded(status)) ownId = id;
-      else if (errorCode !== "replaced" || id === ownId) resolve(event.transfer);
-    });
-  });
-}
-
-/** A send to an address needs no discovery, until the receiver may have moved. */
-function searchOnceLost({ output }: Shell, engine: Engine): void {
-  const unsubscribe = engine.subscribe((event) => {
-    if (event.type !== "transfer" || event.transfer.status !== "resuming") return;
-    unsubscribe();
-    engine.start({ listen: false, adopt: [] }).catch((error) => reportError(output, error));
+function endingOf({ api, subscribe }: Engine, id: string): Promise<Transfer> {
+  return new Promise((resolve, reject) => {
+    const check = (transfer: Transfer | null) => {
+      if (transfer?.id === id && hasEnded(transfer.status)) resolve(transfer);
+    };
+    subscribe((event) => event.type === "transfer" && check(event.transfer));
+    api.transfers.get(id).then(check, reject);
   });
 }
