@@ -107,10 +107,10 @@ export function socketsContract(name: string, setUp: SetUp<SocketsSubject>): voi
       expect([near.closes, far.closes]).toEqual([1, 1]);
     });
 
-    it("tells a late reader of the close", async () => {
+    it("tells a late reader that the other side closed", async () => {
       const { caller, called } = await connected();
       const near = collect(caller);
-      called.close();
+      caller.close();
       await eventually(() => expect(near.closes).toBe(1));
       const late = collect(called);
       await eventually(() => expect(late.closes).toBe(1));
