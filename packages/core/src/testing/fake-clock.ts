@@ -13,7 +13,7 @@ export class FakeClock implements Clock {
   private readonly timers: Timer[] = [];
 
   now(): number {
-    return this.time;
+    return Math.floor(this.time);
   }
 
   after(ms: number, run: () => void): Cancel {
