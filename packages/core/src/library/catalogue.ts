@@ -1,8 +1,8 @@
 import { and, count, desc, eq, inArray, or, sql } from "drizzle-orm";
-import mime from "mime";
 import type { ItemKind, Page } from "../api/transfers";
 import type { Database } from "../ports/platform";
 import { receivedFiles } from "../storage/schema";
+import { mimeTypeOf } from "../transfer/mime-type";
 
 import { foldText } from "../util/fold-text";
 import type { FileListing, FileQuery, LibraryFile } from "./api";
@@ -61,6 +61,6 @@ export function describeFile(row: FileRow): LibraryFile {
   return {
     ...shown,
     uri: localUri,
-    mimeType: mime.getType(row.name) ?? "application/octet-stream",
+    mimeType: mimeTypeOf(row.name),
   };
 }

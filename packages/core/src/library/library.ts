@@ -10,11 +10,11 @@ import { createTools } from "./tools";
 import { VaultLock } from "./vault-lock";
 
 /** Files, the Private Folder and the tools. */
-export function createLibrary(context: Pick<EngineContext, "platform" | "temporaries">) {
+export function createLibrary(context: Pick<EngineContext, "platform" | "temporaries" | "ledger">) {
   const { platform } = context;
   const events = new Emitter<LibraryEvent>();
   const lock = new VaultLock(platform, (vault) => events.emit({ type: "vault", vault }));
-  const shelf = new Shelf(platform, () => lock.isOpen);
+  const shelf = new Shelf(context, () => lock.isOpen);
 
   const inTurn = pLimit(1);
   const change = (work: () => Promise<void>) =>

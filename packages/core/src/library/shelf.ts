@@ -1,4 +1,5 @@
 import { and, eq, or } from "drizzle-orm";
+import type { EngineContext } from "../engine-context";
 import { Failure } from "../failure";
 import { LIMITS } from "../limits";
 import type { Platform } from "../ports/platform";
@@ -13,10 +14,14 @@ import { setHiddenInHistory } from "./history-privacy";
 
 /** Reads, deletes and moves the files that Files and the Private Folder list. */
 export class Shelf {
+  private readonly platform: Platform;
+
   constructor(
-    private readonly platform: Pick<Platform, "database" | "files" | "folders">,
+    private readonly context: Pick<EngineContext, "platform" | "ledger">,
     private readonly isVaultOpen: () => boolean,
-  ) {}
+  ) {
+    this.platform = context.platform;
+  }
 
   find(fileId: string): FileRow {
     const [row] = this.rowsWhere(eq(receivedFiles.id, fileId));
@@ -109,7 +114,7 @@ export class Shelf {
   private setPrivate(row: FileRow, isPrivate: boolean): void {
     inTransaction(this.platform.database, () => {
       this.update(row, { isPrivate });
-      setHiddenInHistory(this.platform.database, row, isPrivate);
+      setHiddenInHistory(this.context, row, isPrivate);
     });
   }
 

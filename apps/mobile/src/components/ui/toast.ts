@@ -1,3 +1,4 @@
+import type { Wording } from "@dfs/view/wording";
 import * as Burnt from "burnt";
 import { Platform } from "react-native";
 import { describeError } from "@/i18n/wording";
@@ -7,7 +8,10 @@ export function toast(title: string): void {
 }
 
 export function toastError(error: unknown): void {
-  const { title, next } = describeError(error);
+  toastFailure(describeError(error));
+}
+
+export function toastFailure({ title, next }: Wording): void {
   // Android shows only the title, and iOS has room for one short line.
   const message = Platform.OS === "web" ? next : undefined;
   Burnt.toast({ title, message, preset: "error", haptic: "error", duration: 6 });

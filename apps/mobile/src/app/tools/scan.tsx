@@ -1,0 +1,1 @@
+export { DocumentScanner as default } from "@/components/tools/document-scanner";
