@@ -1,3 +1,4 @@
-body {
-  margin: 0;
-}
+@import "./base.css";
+@import "./controls.css";
+@import "./layout.css";
+@import "./feed.css";

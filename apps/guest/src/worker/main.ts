@@ -1,1 +1,11 @@
-export {};
+import { expose } from "comlink";
+import { cipherJobs } from "./cipher-jobs";
+import { hashJobs } from "./hash-jobs";
+import { journalJobs } from "./journal-jobs";
+import { zipJobs } from "./zip-jobs";
+
+const jobs = { ...cipherJobs, ...hashJobs, ...journalJobs, ...zipJobs };
+
+export type WorkerJobs = typeof jobs;
+
+expose(jobs);

@@ -1,0 +1,56 @@
+import { type Failure, toFailure } from "@dfs/core/failure";
+import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
+import { FAILURE_WORDING } from "@dfs/view/wording";
+import type { Signal } from "@preact/signals";
+import { useEffect, useState } from "preact/hooks";
+import { useStores } from "../stores/stores";
+import { describeItems } from "../words";
+import { Activities } from "./activities";
+import { ItemRow, ItemTile, isPicture, SaveButton } from "./item";
+import { LongList } from "./ui/long-list";
+import { Sheet } from "./ui/sheet";
+
+/** Every item of one drop: a grid when they are all pictures, and otherwise a list. */
+export function ItemsSheet({ source, onClose }: { source: Signal<Drop>; onClose(): void }) {
+  const { room } = useStores();
+  const drop = source.value;
+  const [listed, setListed] = useState<FeedItem[] | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const isWithdrawn = !room.feed.value.includes(source);
+  useEffect(() => {
+    room.itemsOf(source.peek()).then(setListed, (error) => setFailure(toFailure(error)));
+  }, [room, source]);
+
+  const gone = new Set(drop.unavailable);
+  const items = listed?.filter((item) => !gone.has(item.index)) ?? [];
+  const isGrid = items.every((item) => isPicture(item) || item.isClip);
+  const problem = isWithdrawn ? "withdrawn" : failure?.code;
+  const canSave = !problem && items.length > 1 && drop.senderId !== room.selfId.value;
+  return (
+    <Sheet
+      title={items.length > 0 ? describeItems(items) : "Items"}
+      isWide
+      onClose={onClose}
+      footer={
+        <>
+          <Activities />
+          {canSave && <SaveButton drop={drop} />}
+        </>
+      }
+    >
+      {problem || !listed ? (
+        <p class="support">{problem ? FAILURE_WORDING[problem].title : "Loading…"}</p>
+      ) : (
+        <LongList class={isGrid ? "tiles" : "rows"} entries={items} step={60}>
+          {(item) =>
+            isGrid ? (
+              <ItemTile key={item.index} drop={drop} item={item} />
+            ) : (
+              <ItemRow key={item.index} drop={drop} item={item} hasAction />
+            )
+          }
+        </LongList>
+      )}
+    </Sheet>
+  );
+}

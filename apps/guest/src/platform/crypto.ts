@@ -1,0 +1,66 @@
+import { Failure } from "@dfs/core/failure";
+import { type Cipher, type Crypto, type Hasher, TAG_BYTES } from "@dfs/core/ports/crypto";
+import { concatBytes } from "@dfs/core/util/bytes";
+import { x25519 } from "@noble/curves/ed25519.js";
+import { hmac } from "@noble/hashes/hmac.js";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { randomBytes } from "@noble/hashes/utils.js";
+import { openInPlace, sealInPlace } from "./chacha";
+import { handOver } from "./hand-over";
+import { createScriptHasher } from "./script-hasher";
+import { createWorkerPool } from "./workers";
+
+/** Below this, the trip to a worker costs more than the work. */
+const WORKER_BYTES = 32 * 1024;
+/** Chunks that may wait for the hash worker, so that it never idles between two. */
+const HASHES_AHEAD = 3;
+const TAG_ROOM = new Uint8Array(TAG_BYTES);
+
+const nextCipherWorker = createWorkerPool(2);
+const nextHashWorker = createWorkerPool(2);
+let hasherCount = 0;
+
+function createChaCha(key: Uint8Array): Cipher {
+  return {
+    async seal(nonce, parts, ad) {
+      const bytes = concatBytes([...parts, TAG_ROOM]);
+      return bytes.length < WORKER_BYTES
+        ? [sealInPlace({ key, nonce, ad }, bytes)]
+        : [await nextCipherWorker().seal({ key, nonce, ad }, handOver(bytes))];
+    },
+    open(nonce, sealed, ad) {
+      const bytes = sealed.slice();
+      return bytes.length < WORKER_BYTES
+        ? openInPlace({ key, nonce, ad }, bytes)
+        : nextCipherWorker().open({ key, nonce, ad }, handOver(bytes));
+    },
+  };
+}
+
+function createWorkerHasher(): Hasher {
+  const worker = nextHashWorker();
+  const id = hasherCount++;
+  const waiting: Promise<void>[] = [];
+  return {
+    update(bytes) {
+      waiting.push(worker.hash(id, handOver(bytes.slice())));
+      return waiting.length > HASHES_AHEAD ? waiting.shift() : undefined;
+    },
+    digest: () => Promise.all(waiting).then(() => worker.digest(id)),
+    dispose: () => void worker.digest(id),
+  };
+}
+
+/** A page at a LAN address has no `crypto.subtle`. */
+export const browserCrypto: Crypto = {
+  randomBytes,
+  publicKey: (privateKey) => x25519.getPublicKey(privateKey),
+  agree: (privateKey, publicKey) => x25519.getSharedSecret(privateKey, publicKey),
+  sha256,
+  hmacSha256: (key, bytes) => hmac(sha256, key, bytes),
+  createCipher(suite, key) {
+    if (suite !== "ChaChaPoly") throw new Failure("unexpected", `no ${suite} in a browser`);
+    return createChaCha(key.slice());
+  },
+  createHasher: (size) => (size < WORKER_BYTES ? createScriptHasher() : createWorkerHasher()),
+};

@@ -1,0 +1,192 @@
+import { toFailure } from "@dfs/core/failure";
+import type { Drop } from "@dfs/core/hosting/feed";
+import { toUtf8 } from "@dfs/core/util/bytes";
+import { newId } from "@dfs/core/util/ids";
+import { computed, effect, signal, untracked } from "@preact/signals";
+import pLimit from "p-limit";
+import { browserCrypto } from "../platform/crypto";
+import { download } from "../saving/download";
+import { Save, type Wanted } from "../saving/save";
+import { Journal, keepJournals } from "../spool/journal";
+import { Spool } from "../spool/spool";
+import { Activity, type ActivityStore } from "./activity";
+import type { RoomStore } from "./room";
+import type { Choice, TabSession } from "./session";
+
+const LOOKUPS_AT_ONCE = 4;
+
+export type SaveState = "unsaved" | "saving" | "saved";
+
+/** By drop number: some of its indexes, or null for all. */
+type Marks = ReadonlyMap<number, ReadonlySet<number> | null>;
+
+function toMarks(choices: readonly Choice[]): Marks {
+  const marks = new Map<number, Set<number> | null>();
+  for (const { drop, indexes } of choices) {
+    const known = marks.get(drop);
+    marks.set(drop, indexes && known !== null ? new Set([...(known ?? []), ...indexes]) : null);
+  }
+  return marks;
+}
+
+const isMarked = (marks: Marks, drop: Drop, index: number) =>
+  marks.get(drop.number) === null || Boolean(marks.get(drop.number)?.has(index));
+
+export const isTextOnly = (drop: Drop) => drop.itemCount === 1 && drop.preview[0]?.type === "text";
+
+export class SaveStore {
+  readonly autoSaveAfter;
+  private readonly saved;
+  private readonly running = signal<{ id: string; choices: Choice[] }[]>([]);
+  private readonly savedMarks = computed(() => toMarks(this.saved.value));
+  private readonly runningMarks = computed(() =>
+    toMarks(this.running.value.flatMap((save) => save.choices)),
+  );
+  /** Drops that a save has been tried on, so that a failure or Cancel is not retried unasked. */
+  private readonly tried = new Set<number>();
+
+  /** Everyone else's items that are neither saved nor on their way, oldest first. */
+  readonly unsaved = computed(() =>
+    this.room.feed.value
+      .map((drop) => drop.value)
+      .filter((drop) => drop.senderId !== this.room.selfId.value)
+      .map((drop) => ({ drop, count: this.countUnsaved(drop) }))
+      .filter(({ count }) => count > 0)
+      .reverse(),
+  );
+
+  constructor(
+    private readonly room: RoomStore,
+    private readonly session: TabSession,
+    private readonly activities: ActivityStore,
+  ) {
+    this.saved = signal(session.data.saved);
+    this.autoSaveAfter = signal(session.data.autoSaveAfter);
+    void keepJournals(session.data.unfinished.map((save) => save.id));
+  }
+
+  /** Call it once the feed is in: goes on with what a reload cut short. */
+  start(): void {
+    for (const { id, choices } of this.session.data.unfinished) void this.save(choices, id);
+    effect(() => this.saveNewDrops());
+  }
+
+  stateOf(drop: Drop, index?: number): SaveState {
+    const running = this.runningMarks.value;
+    if (index !== undefined) {
+      if (isMarked(running, drop, index)) return "saving";
+      return isMarked(this.savedMarks.value, drop, index) ? "saved" : "unsaved";
+    }
+    if (this.countUnsaved(drop) > 0) return "unsaved";
+    return running.has(drop.number) ? "saving" : "saved";
+  }
+
+  saveItem(drop: Drop, index: number): void {
+    void this.save([{ drop: drop.number, indexes: [index] }]);
+  }
+
+  /** What is left of the drop, or all of it again once it is saved. */
+  saveDrop(drop: Drop): void {
+    const isAgain = this.countUnsaved(drop) === 0;
+    void this.save([isAgain ? { drop: drop.number, indexes: null } : this.restOf(drop)]);
+  }
+
+  saveAll(): void {
+    void this.save(this.unsaved.value.map(({ drop }) => this.restOf(drop)));
+  }
+
+  setAutoSave(isOn: boolean): void {
+    this.autoSaveAfter.value = isOn ? (this.room.feed.value[0]?.value.number ?? -1) : null;
+    this.session.update({ autoSaveAfter: this.autoSaveAfter.value });
+  }
+
+  /** One download at a time: what comes meanwhile goes together into the next. */
+  private saveNewDrops(): void {
+    const after = this.autoSaveAfter.value;
+    if (after === null || this.running.value.length > 0 || this.room.hasEnded.value) return;
+    const fresh = this.unsaved.value
+      .map(({ drop }) => drop)
+      .filter((drop) => drop.number > after && drop.status === "ready")
+      .filter((drop) => !this.tried.has(drop.number));
+    if (fresh.every(isTextOnly)) return;
+    untracked(() => void this.save(fresh.map((drop) => this.restOf(drop))));
+  }
+
+  private takenOf(drop: Drop): Set<number> | null {
+    const marks = [this.savedMarks.value, this.runningMarks.value].map((m) => m.get(drop.number));
+    if (marks.includes(null)) return null;
+    return new Set([...drop.unavailable, ...marks.flatMap((indexes) => [...(indexes ?? [])])]);
+  }
+
+  private countUnsaved(drop: Drop): number {
+    return drop.itemCount - (this.takenOf(drop)?.size ?? drop.itemCount);
+  }
+
+  private restOf(drop: Drop): Choice {
+    const taken = this.takenOf(drop);
+    if (!taken?.size) return { drop: drop.number, indexes: null };
+    const all = Array.from({ length: drop.itemCount }, (_, index) => index);
+    return { drop: drop.number, indexes: all.filter((index) => !taken.has(index)) };
+  }
+
+  private async save(choices: Choice[], id = newId(browserCrypto)): Promise<void> {
+    const activity = new Activity("in", "Files");
+    let spool: Spool | undefined;
+    this.activities.add(activity);
+    this.setRunning([...this.running.value, { id, choices }]);
+    for (const choice of choices) this.tried.add(choice.drop);
+    try {
+      const wanted = await this.lookUp(choices);
+      if (!this.activities.list.value.includes(activity)) return;
+      // Only the host tells a drop's id, so what this tab stores cannot open the journal.
+      const seed = toUtf8(`dfs spool ${wanted[0]?.drop.id}`);
+      const secret = browserCrypto.hmacSha256(this.session.privateKey, seed);
+      spool = new Spool(new Journal({ name: id, secret }));
+      const save = new Save(wanted, this.room.client, spool, activity);
+      activity.onDismiss = () => save.cancel();
+      const file = await save.run().finally(() => save.cancel());
+      download(file);
+      activity.again = () => download(file);
+      this.markSaved(save.arrived);
+      this.activities.finish(activity);
+    } catch (error) {
+      activity.again = () => {
+        this.activities.dismiss(activity);
+        void this.save(choices);
+      };
+      activity.fail(toFailure(error));
+    } finally {
+      void spool?.clear();
+      this.setRunning(this.running.value.filter((save) => save.id !== id));
+    }
+  }
+
+  private async lookUp(choices: Choice[]): Promise<Wanted[]> {
+    const drops = new Map(this.room.feed.value.map(({ value }) => [value.number, value]));
+    const found = await pLimit(LOOKUPS_AT_ONCE).map(choices, async (choice) => {
+      const drop = drops.get(choice.drop);
+      if (!drop) return [];
+      const chosen = choice.indexes && new Set(choice.indexes);
+      const gone = new Set(drop.unavailable);
+      const items = (await this.room.itemsOf(drop)).filter(
+        ({ index }) => (chosen?.has(index) ?? true) && !gone.has(index),
+      );
+      return items.length > 0 ? [{ drop, items, sender: this.room.senderOf(drop) }] : [];
+    });
+    return found.flat();
+  }
+
+  private markSaved(arrived: Save["arrived"]): void {
+    const choices = arrived.map(([drop, indexes]) => ({
+      drop: drop.number,
+      indexes: indexes.length === drop.itemCount ? null : indexes,
+    }));
+    this.saved.value = [...this.saved.value, ...choices];
+    this.session.update({ saved: this.saved.value });
+  }
+
+  private setRunning(running: typeof this.running.value): void {
+    this.session.update({ unfinished: running });
+    this.running.value = running;
+  }
+}
