@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     "react-native-quick-crypto",
     "./plugins/with-gradle-memory",
     "./plugins/with-notification-icon",
+    "./plugins/with-photo-permission",
     "./plugins/with-no-device-transfer",
     [
       "expo-splash-screen",

@@ -43,8 +43,8 @@ export const compressor = {
     await recorded("compressVideo")(options);
     if (uri.startsWith("content:")) throw new Error("It takes the uri's path for a file's");
     const content = decode(uri);
-    // It hands back its input when compressing gains nothing.
-    return content === "small" ? uri : writeOutput(`MP4 of ${content}`);
+    // It hands back an input that is not over its minimum size.
+    return content === "" ? uri : writeOutput(`MP4 of ${content}`);
   },
 
   async createVideoThumbnail(uri: string) {

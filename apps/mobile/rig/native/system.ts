@@ -8,7 +8,7 @@ const android = handset.os === "android";
 const keychain = join(handset.home, "keychain");
 
 export const secureStore = {
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock, this device only",
   async getValueWithKeyAsync(key: string) {
     return existsSync(join(keychain, key)) ? readFileSync(join(keychain, key), "utf8") : null;
   },

@@ -1,5 +1,6 @@
 // All that the tests reach inside the bundle.
 export { i18n } from "@lingui/core";
+export { connectApp } from "../../src/platform/connect-app";
 export { followAppLife } from "../../src/platform/life/app-life";
 export { mediaTools, thumbnail } from "../../src/platform/ports/media-tools";
 export { createPhonePlatform } from "../../src/platform/ports/phone-platform";
