@@ -8,6 +8,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppGate } from "@/components/app-gate";
 import { ErrorScreen } from "@/components/error-screen";
+import { LibraryRoot } from "@/components/library-root";
+import { PickerHost } from "@/components/pickers/pickers";
+import { QuestionHost } from "@/components/questions/question-host";
+import { DropZone } from "@/components/send/drop-zone";
+import { SendingHost } from "@/components/send/sending-host";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { Toaster } from "@/components/ui/toaster";
 import { useColors } from "@/theme/use-colors";
@@ -31,6 +36,11 @@ export default function RootLayout() {
           <KeyboardProvider>
             <AppGate>
               <Stack screenOptions={{ headerShown: false }} />
+              <LibraryRoot />
+              <DropZone />
+              <PickerHost />
+              <SendingHost />
+              <QuestionHost />
               <ConfirmHost />
             </AppGate>
             <PortalHost />

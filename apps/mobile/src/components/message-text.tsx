@@ -1,3 +1,4 @@
+import { safeMessage } from "@dfs/core/util/safe-text";
 import { splitLinks } from "@dfs/view/links";
 import { t } from "@lingui/core/macro";
 import { Linking } from "react-native";
@@ -15,32 +16,29 @@ export async function copyText(text: string): Promise<void> {
 
 /** Someone's text, in which only http and https links can be opened. */
 export function MessageText({ text, lines }: { text: string; lines?: number }) {
-  const shown = text.slice(0, lines ? lines * 200 : SHOWN_LENGTH);
-  let offset = 0;
-  const parts = [];
-  for (const { text: words, href } of splitLinks(shown)) {
-    const isWhole = offset + words.length < shown.length || shown === text;
-    parts.push(
-      href && isWhole ? (
-        <Text
-          key={offset}
-          role="link"
-          tone="accent"
-          className="underline"
-          onPress={() => Linking.openURL(href).catch(toastError)}
-        >
-          {words}
-        </Text>
-      ) : (
-        words
-      ),
-    );
-    offset += words.length;
-  }
+  const limit = lines ? lines * 200 : SHOWN_LENGTH;
+  const isCut = text.length > limit;
+  const parts = splitLinks(safeMessage(text.slice(0, limit)));
   return (
     <Text selectable numberOfLines={lines}>
-      {parts}
-      {shown !== text && "…"}
+      {parts.map(({ text: words, href }, place) =>
+        // A link that was cut short would lead somewhere else.
+        href && !(isCut && place === parts.length - 1) ? (
+          // biome-ignore lint/suspicious/noArrayIndexKey: the parts of a text never move
+          <Text
+            key={place}
+            role="link"
+            tone="accent"
+            className="underline"
+            onPress={() => Linking.openURL(href).catch(toastError)}
+          >
+            {words}
+          </Text>
+        ) : (
+          words
+        ),
+      )}
+      {isCut && "…"}
     </Text>
   );
 }

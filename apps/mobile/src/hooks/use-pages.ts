@@ -11,23 +11,33 @@ interface Pages<Row> {
   loadMore: () => void;
 }
 
+interface Loaded<Row> {
+  rows: Row[];
+  version: unknown;
+  /** How far it was asked for. A page can be short without being the last. */
+  upTo: number;
+  isComplete: boolean;
+}
+
 /** Loads a long list as it is scrolled. A new `version` loads again as much as is shown. */
 export function usePages<Row>(load: (page: Page) => Promise<Row[]>, version: unknown): Pages<Row> {
   const [wanted, setWanted] = useState(PAGE_SIZE);
-  const [loaded, setLoaded] = useState<{ rows: Row[]; version: unknown } | null>(null);
+  const [loaded, setLoaded] = useState<Loaded<Row> | null>(null);
   const [error, setError] = useState<unknown>(null);
 
-  const fetchUpTo = useEffectEvent(async (count: number, current: unknown) => {
-    const kept = loaded && loaded.version === current ? loaded.rows : [];
-    return [...kept, ...(await load({ offset: kept.length, limit: count - kept.length }))];
+  const fetchUpTo = useEffectEvent(async (upTo: number, current: unknown): Promise<Loaded<Row>> => {
+    const kept = loaded && loaded.version === current ? loaded : { rows: [], upTo: 0 };
+    const page = await load({ offset: kept.upTo, limit: upTo - kept.upTo });
+    const isComplete = page.length === 0 || upTo - kept.upTo - page.length >= PAGE_SIZE;
+    return { rows: [...kept.rows, ...page], version: current, upTo, isComplete };
   });
 
   useEffect(() => {
     let isCurrent = true;
     fetchUpTo(wanted, version).then(
-      (rows) => {
+      (result) => {
         if (!isCurrent) return;
-        setLoaded({ rows, version });
+        setLoaded(result);
         setError(null);
       },
       (reason) => isCurrent && setError(reason),
@@ -38,8 +48,9 @@ export function usePages<Row>(load: (page: Page) => Promise<Row[]>, version: unk
   }, [wanted, version]);
 
   const loadMore = () => {
+    if (loaded?.upTo !== wanted || loaded.isComplete) return;
     // Growing steps keep the copying of a very long list in proportion to it.
-    if (loaded?.rows.length === wanted) setWanted(wanted + Math.min(wanted, 10 * PAGE_SIZE));
+    setWanted(wanted + Math.min(wanted, 10 * PAGE_SIZE));
   };
   return { rows: loaded?.rows ?? null, error, loadMore };
 }

@@ -23,6 +23,12 @@ export function describeError(error: unknown): Wording {
   return describeFailure(code, detail);
 }
 
+/** For the line under a field. */
+export function errorSentence(error: unknown): string {
+  const { title, next } = describeError(error);
+  return `${title}. ${next}`;
+}
+
 export function countItems(count: number): string {
   return plural(count, { one: "# item", other: "# items" });
 }

@@ -1,5 +1,6 @@
 import type { Pick, PickSummary, PrepareOptions } from "@dfs/core/api/drafts";
 import { type Failure, toFailure } from "@dfs/core/failure";
+import { toUtf8 } from "@dfs/core/util/bytes";
 import { create } from "zustand";
 import { api } from "./app-store";
 
@@ -85,9 +86,7 @@ export function picksOf({ entries, text }: Selection): Pick[] {
 export function useSelectionTotal() {
   const entries = useSelection((state) => state.entries);
   const text = useSelection((state) => state.text);
-  const typed = text.trim()
-    ? { itemCount: 1, totalBytes: new TextEncoder().encode(text).length }
-    : null;
+  const typed = text.trim() ? { itemCount: 1, totalBytes: toUtf8(text).length } : null;
   const summaries = [...entries.map((entry) => entry.summary), typed];
   const isEmpty = entries.length === 0 && !typed;
   const hasFailure = entries.some((entry) => entry.failure);

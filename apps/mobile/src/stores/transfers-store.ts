@@ -42,7 +42,7 @@ async function loadRecent(): Promise<void> {
 }
 
 const meters = new Map<string, { meter: SpeedMeter; totalBytes: number }>();
-let paceTimer: ReturnType<typeof setTimeout> | null = null;
+let isPacing = false;
 
 /** Once a second: figures that change with every tick cannot be read. */
 function showPaces(): void {
@@ -51,7 +51,8 @@ function showPaces(): void {
     const pace = meter.pace(totalBytes, Date.now());
     if (live) useLive.setState({ [id]: { ...live, pace } });
   }
-  paceTimer = meters.size > 0 ? setTimeout(showPaces, 1000) : null;
+  isPacing = meters.size > 0;
+  if (isPacing) setTimeout(showPaces, 1000);
 }
 
 onAppConnected(loadRecent);
@@ -73,7 +74,8 @@ onAppEvent("progress", ({ progress: { transferId, sentBytes, totalBytes, doneCou
   const meter = meters.get(transferId)?.meter ?? createSpeedMeter();
   meter.record(sentBytes, Date.now());
   meters.set(transferId, { meter, totalBytes });
-  paceTimer ??= setTimeout(showPaces, 500);
+  if (!isPacing) setTimeout(showPaces, 500);
+  isPacing = true;
   useLive.setState((state) => ({
     [transferId]: { sentBytes, doneCount, pace: state[transferId]?.pace ?? null },
   }));

@@ -21,6 +21,8 @@ interface Props {
   label?: string;
   /** A card of its own, for a row that is not in a `Group`. */
   card?: boolean;
+  /** Makes the row one of a set of choices. */
+  selected?: boolean;
   danger?: boolean;
   className?: string;
 }
@@ -53,12 +55,14 @@ export function Row(props: Props) {
       className={cn(
         "flex-row items-center",
         props.card && "rounded-lg border border-border bg-card",
+        props.selected && "border-accent bg-accent-tint",
         props.className,
       )}
     >
       {onPress ? (
         <Pressable
-          role="button"
+          role={props.selected === undefined ? "button" : "radio"}
+          aria-checked={props.selected}
           aria-label={props.label}
           onPress={press}
           className={cn(LINE, "rounded-lg active:opacity-70")}

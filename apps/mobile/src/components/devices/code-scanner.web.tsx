@@ -1,0 +1,6 @@
+import type { CodeScannerProps } from "./code-scanner";
+
+/** On a computer, links are pasted. */
+export function CodeScanner(_props: CodeScannerProps) {
+  return null;
+}

@@ -1,0 +1,70 @@
+import type { Room, RoomDrop } from "@dfs/core/hosting/api";
+import { t } from "@lingui/core/macro";
+import Download from "lucide-react-native/icons/download";
+import Trash from "lucide-react-native/icons/trash";
+import { api } from "@/stores/app-store";
+import { Badge } from "../ui/badge";
+import { Button, IconButton } from "../ui/button";
+import { confirm } from "../ui/confirm";
+
+export interface DropProps {
+  room: Room;
+  drop: RoomDrop;
+}
+
+/** Whether this device could fetch more of a drop. The host has everything already. */
+export function canSave({ room, drop }: DropProps): boolean {
+  const isWanting = drop.saveStatus !== "saved" && drop.saveStatus !== "saving";
+  const hasItems = drop.unavailable.length < drop.itemCount;
+  return room.role === "member" && room.status !== "ended" && !drop.mine && isWanting && hasItems;
+}
+
+export function SaveDrop({ room, drop }: DropProps) {
+  if (canSave({ room, drop })) {
+    const label =
+      drop.saveStatus === "failed"
+        ? t`Retry`
+        : drop.saveStatus === "partial"
+          ? t`Save the rest`
+          : t`Save`;
+    return (
+      <Button
+        small
+        variant="quiet"
+        icon={Download}
+        label={label}
+        onPress={() => api().rooms.save(room.id, drop.id)}
+      />
+    );
+  }
+  if (drop.status === "abandoned") return <Badge tone="warning" label={t`Unfinished`} />;
+  if (drop.mine)
+    return <Badge tone="accent" label={drop.status === "ready" ? t`Shared` : t`Sending`} />;
+  return drop.saveStatus === "saved" ? (
+    <Badge tone="success" label={t`Saved`} />
+  ) : (
+    drop.saveStatus === "saving" && <Badge tone="accent" label={t`Saving`} />
+  );
+}
+
+/** For the one who dropped it and for the host. With `index`, only that item goes. */
+export function Withdraw({
+  room,
+  drop,
+  name,
+  index,
+}: DropProps & { name: string; index?: number }) {
+  if (room.status === "ended" || !(drop.mine || room.role === "host")) return null;
+  const action = drop.mine ? t`Withdraw` : t`Remove`;
+  const withdraw = async () => {
+    const isSure = await confirm({
+      title: drop.mine ? t`Withdraw ${name}?` : t`Remove ${name}?`,
+      message: t`Nobody can save it any more. Copies that are already saved stay where they are.`,
+      action,
+      danger: true,
+    });
+    if (isSure)
+      await api().rooms.withdraw(room.id, drop.id, index === undefined ? undefined : [index]);
+  };
+  return <IconButton variant="muted" icon={Trash} label={`${action} ${name}`} onPress={withdraw} />;
+}

@@ -1,0 +1,137 @@
+import type { FeedItem } from "@dfs/core/hosting/feed";
+import { safeText } from "@dfs/core/util/safe-text";
+import { formatSize, percentOf } from "@dfs/view/format";
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Copy from "lucide-react-native/icons/copy";
+import { Pressable, View } from "react-native";
+import { useLoaded } from "@/hooks/use-loaded";
+import { formatMoment } from "@/i18n/dates";
+import { describeError, describeFailure, describeLoad } from "@/i18n/wording";
+import { api } from "@/stores/app-store";
+import { copyText, MessageText } from "../message-text";
+import { IconButton } from "../ui/button";
+import { Card } from "../ui/card";
+import { Icon } from "../ui/icon";
+import { Progress } from "../ui/progress";
+import { Text } from "../ui/text";
+import { type DropProps, SaveDrop, Withdraw } from "./drop-actions";
+import { isPicture, RoomThumbnail } from "./room-thumbnail";
+
+const TILES = 4;
+
+export function dropName({ drop }: DropProps): string {
+  const title = safeText(drop.title);
+  const tops = new Set(drop.preview.map(({ path }) => path.split("/", 1)[0]));
+  const more = drop.itemCount - 1;
+  return tops.size > 1 ? t`${title} and ${more} more` : title;
+}
+
+export function DropCard({ room, drop }: DropProps) {
+  const shown = drop.preview.filter(({ index }) => !drop.unavailable.includes(index));
+  const message = drop.status === "ready" ? shown.find(({ type }) => type === "text") : undefined;
+  const others = shown.filter((item) => item !== message);
+  const load = describeLoad(drop.itemCount, drop.totalBytes);
+  return (
+    <Card className="mb-2">
+      <View className="min-h-11 flex-row items-center gap-1">
+        <View className="flex-1 gap-0.5">
+          <Text variant="label" numberOfLines={1}>
+            {drop.mine ? t`You` : safeText(drop.senderName)}
+          </Text>
+          <Text variant="meta">{`${formatMoment(drop.createdAt)} · ${load}`}</Text>
+        </View>
+        <SaveDrop key={drop.id} room={room} drop={drop} />
+        <Withdraw room={room} drop={drop} name={dropName({ room, drop })} />
+      </View>
+      {message && <DropMessage room={room} drop={drop} item={message} />}
+      {(!message || drop.itemCount > 1) && <Contents room={room} drop={drop} items={others} />}
+      <DropProgress room={room} drop={drop} />
+    </Card>
+  );
+}
+
+function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
+  const name = dropName({ room, drop });
+  const isGallery = items.length > 1 && items.some(isPicture);
+  const tiles = items.slice(0, isGallery ? TILES : 1);
+  const more = drop.itemCount - drop.unavailable.length - tiles.length;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t`Show ${name}`}
+      disabled={room.status === "ended"}
+      onPress={() => router.push(`/room/${room.id}/${drop.id}`)}
+      className="min-h-11 flex-row items-center gap-1.5 rounded-lg active:opacity-70"
+    >
+      {tiles.map((item) => (
+        <RoomThumbnail
+          key={item.index}
+          roomId={room.id}
+          drop={drop}
+          item={item}
+          size={isPicture(item) || isGallery ? 56 : 44}
+        />
+      ))}
+      <Text numberOfLines={2} tone={isGallery ? "neutral" : "plain"} className="flex-1 pl-1">
+        {isGallery ? more > 0 && `+${more}` : name}
+      </Text>
+      <Icon as={ChevronRight} color="secondary" />
+    </Pressable>
+  );
+}
+
+export function DropMessage({ room, drop, item }: DropProps & { item: FeedItem }) {
+  const { value: text, error } = useLoaded(
+    `${drop.id} ${item.index} ${room.status === "reconnecting"}`,
+    () => api().rooms.text(room.id, drop.id, item.index),
+  );
+  return (
+    <View className="flex-row items-start rounded-lg border border-border bg-page pl-3">
+      <View className="flex-1 py-3">
+        {text === undefined ? (
+          <Text tone="neutral">{error ? describeError(error).title : t`Loading`}</Text>
+        ) : (
+          <MessageText text={text} lines={8} />
+        )}
+      </View>
+      <IconButton
+        variant="ghost"
+        icon={Copy}
+        label={t`Copy text`}
+        disabled={text === undefined}
+        onPress={() => copyText(text ?? "")}
+      />
+    </View>
+  );
+}
+
+export function DropProgress({ room, drop }: DropProps) {
+  if (drop.saveStatus === "failed" && drop.errorCode) {
+    return (
+      <Text variant="meta" tone="danger">
+        {describeFailure(drop.errorCode).title}
+      </Text>
+    );
+  }
+  if (drop.status === "abandoned") {
+    return (
+      <Text
+        variant="meta"
+        tone="warning"
+      >{t`The sender stopped. Only the items that arrived whole can be saved.`}</Text>
+    );
+  }
+  const isSaving = drop.saveStatus === "saving" && room.role === "member";
+  if (room.status === "ended" || (!isSaving && drop.status !== "arriving")) return null;
+  const bytes = isSaving ? drop.savedBytes : drop.arrivedBytes;
+  const [done, total] = [formatSize(bytes), formatSize(drop.totalBytes)];
+  const words = isSaving ? t`Saved ${done} of ${total}` : t`The host has ${done} of ${total}`;
+  return (
+    <View className="gap-1.5">
+      <Progress percent={percentOf(bytes, drop.totalBytes)} label={words} />
+      <Text variant="meta">{words}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import type { RoomItem } from "@dfs/core/hosting/api";
+import { safeText } from "@dfs/core/util/safe-text";
+import { formatSize } from "@dfs/view/format";
+import { t } from "@lingui/core/macro";
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import Download from "lucide-react-native/icons/download";
+import { View } from "react-native";
+import { usePages } from "@/hooks/use-pages";
+import { describeError, describeLoad } from "@/i18n/wording";
+import { api } from "@/stores/app-store";
+import { splitPath } from "../transfer/item-row";
+import { IconButton } from "../ui/button";
+import { Notice } from "../ui/notice";
+import { Row } from "../ui/row";
+import { Screen } from "../ui/screen";
+import { Skeleton } from "../ui/skeleton";
+import { type DropProps, SaveDrop, Withdraw } from "./drop-actions";
+import { DropMessage, DropProgress } from "./drop-card";
+import { RoomThumbnail } from "./room-thumbnail";
+
+/** The items of one drop, to save, open or take out one by one. */
+export function DropScreen({ room, drop }: DropProps) {
+  const version = [
+    drop.id,
+    drop.status,
+    drop.saveStatus,
+    drop.savedCount,
+    drop.unavailable.length,
+  ].join();
+  const { rows, error, loadMore } = usePages(
+    (page) => api().rooms.items(room.id, drop.id, page),
+    version,
+  );
+  const sender = safeText(drop.senderName);
+  return (
+    <Screen
+      scroll={false}
+      title={drop.mine ? t`From you` : t`From ${sender}`}
+      subtitle={describeLoad(drop.itemCount, drop.totalBytes)}
+      right={<SaveDrop room={room} drop={drop} />}
+    >
+      <DropProgress room={room} drop={drop} />
+      {error ? <Notice tone="danger" {...describeError(error)} /> : !rows && <Skeleton />}
+      <FlashList
+        data={rows}
+        keyExtractor={(item) => String(item.index)}
+        renderItem={({ item }) => <DropItem room={room} drop={drop} item={item} />}
+        onEndReached={loadMore}
+        contentContainerStyle={{ paddingBottom: 20 }}
+      />
+    </Screen>
+  );
+}
+
+function DropItem({ room, drop, item }: DropProps & { item: RoomItem }) {
+  const { name, folder } = splitPath(item.path);
+  const { fileId, saveStatus, available, index } = item;
+  const state = { unsaved: null, saving: t`Saving`, saved: t`Saved`, failed: t`Not saved` }[
+    saveStatus
+  ];
+  const facts = [
+    formatSize(item.size),
+    folder,
+    available ? !drop.mine && state : t`No longer available`,
+  ];
+  const isWanting =
+    available &&
+    !drop.mine &&
+    room.role === "member" &&
+    (saveStatus === "unsaved" || saveStatus === "failed");
+  return (
+    <View className="mb-2 gap-1">
+      <Row
+        card
+        leading={<RoomThumbnail roomId={room.id} drop={drop} item={item} size={56} />}
+        title={name}
+        subtitle={facts.filter(Boolean).join(" · ")}
+        onPress={fileId ? () => router.push(`/file/${fileId}`) : undefined}
+        actions={
+          <>
+            {isWanting && (
+              <IconButton
+                variant="ghost"
+                icon={Download}
+                label={t`Save ${name}`}
+                onPress={() => api().rooms.save(room.id, drop.id, [index])}
+              />
+            )}
+            {available && <Withdraw room={room} drop={drop} name={name} index={index} />}
+          </>
+        }
+      />
+      {item.type === "text" && available && drop.status === "ready" && (
+        <DropMessage room={room} drop={drop} item={item} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Room } from "@dfs/core/hosting/api";
+import { t } from "@lingui/core/macro";
+import { useState } from "react";
+import { Platform } from "react-native";
+import { useNow } from "@/hooks/use-now";
+import { Invitation } from "../devices/invitation";
+import { Button } from "../ui/button";
+import { Section } from "../ui/card";
+import { Text } from "../ui/text";
+
+export function RoomInvite({ room }: { room: Room }) {
+  const [isShown, setShown] = useState(true);
+  return (
+    <Section
+      title={room.locked ? t`Closed to new members` : t`Scan to join`}
+      action={
+        !room.locked && (
+          <Button
+            small
+            variant="ghost"
+            label={isShown ? t`Hide code` : t`Show code`}
+            onPress={() => setShown(!isShown)}
+          />
+        )
+      }
+    >
+      {isShown && !room.locked && (
+        <Invitation
+          invite={room.invite}
+          hint={t`Use any camera on the same Wi-Fi, or type this into a browser`}
+        >
+          {room.expiresAt !== null && <Expiry at={room.expiresAt} />}
+        </Invitation>
+      )}
+      {Platform.OS === "ios" && (
+        <Text variant="meta">{t`Keep this app open: an iPhone cannot host in the background.`}</Text>
+      )}
+    </Section>
+  );
+}
+
+function Expiry({ at }: { at: number }) {
+  const minutes = Math.max(1, Math.round((at - useNow(5000)) / 60_000));
+  return (
+    <Text
+      variant="meta"
+      className="text-center"
+    >{t`Stops by itself in ${minutes} min if nothing is shared`}</Text>
+  );
+}

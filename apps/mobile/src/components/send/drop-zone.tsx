@@ -1,0 +1,4 @@
+/** Only the window takes drops. */
+export function DropZone() {
+  return null;
+}
