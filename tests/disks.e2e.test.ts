@@ -112,8 +112,9 @@ describe.concurrent("files on a real disk", () => {
 
   test("15,000 small files arrive", async ({ lab }) => {
     const files = Object.fromEntries(Array.from({ length: 15_000 }, (_, n) => [`${n}.dat`, KIB]));
-    const { receiver, send } = await listening(lab);
-    const folder = await makeTree(join(lab.folder(), "Many"), files);
+    const fastFolder = () => (canMakeDisks ? lab.disk(256 * MIB).path : lab.folder());
+    const { receiver, send } = await listening(lab, { inbox: fastFolder() });
+    const folder = await makeTree(join(fastFolder(), "Many"), files);
 
     await send([folder]);
 

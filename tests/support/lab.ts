@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { mkdtempSync, realpathSync, rmSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Device, type DeviceOptions } from "./device.ts";
@@ -7,6 +8,7 @@ import { exec } from "./machine.ts";
 import { type Host, Network } from "./network.ts";
 import { Run, type RunOptions } from "./run.ts";
 
+const REMOVE_ALL = { recursive: true, force: true, maxRetries: 5 };
 const openLabs = new Set<Lab>();
 
 // Also after a crash or Ctrl-C, no process, namespace or mount stays behind.
@@ -23,7 +25,6 @@ export class Lab {
 
   constructor(parent = tmpdir()) {
     this.root = realpathSync(mkdtempSync(join(parent, "dfs-lab-")));
-    this.onClose(() => rmSync(this.root, { recursive: true, force: true, maxRetries: 5 }));
     openLabs.add(this);
   }
 
@@ -51,11 +52,11 @@ export class Lab {
   }
 
   /** A folder on a disk of its own that really fills up. Needs `canMakeDisks`. */
-  disk(bytes: number): { path: string; resize(bytes: number): void } {
+  disk(bytes: number): { path: string } {
     const path = this.folder();
     exec(["mount", "-t", "tmpfs", "-o", `size=${bytes}`, "tmpfs", path]);
     this.onClose(() => exec(["umount", "--lazy", path]));
-    return { path, resize: (size) => exec(["mount", "-o", `remount,size=${size}`, path]) };
+    return { path };
   }
 
   /** Clean-ups run last first, after the processes have been killed. */
@@ -65,13 +66,20 @@ export class Lab {
 
   async close(): Promise<void> {
     await Promise.all(this.runs.map((run) => run.kill()));
-    this.release();
+    this.undoSetUp();
+    // Deleting many files takes long, and tests that run beside this one must not be held up.
+    await rm(this.root, REMOVE_ALL);
+    openLabs.delete(this);
   }
 
   /** Closes without waiting, for when the process is ending. */
   release(): void {
-    openLabs.delete(this);
     for (const run of this.runs) run.kill();
+    this.undoSetUp();
+    rmSync(this.root, REMOVE_ALL);
+  }
+
+  private undoSetUp(): void {
     for (const cleanUp of this.cleanUps.splice(0).reverse()) {
       try {
         cleanUp();

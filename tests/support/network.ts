@@ -66,6 +66,9 @@ export class Host extends Namespace {
       `link set ${this.port} master br0 up`,
     );
     this.restore();
+    // Asking for the link makes the kernel settle its state, which it otherwise delays by a second.
+    this.ip(`link show ${LINK}`);
+    hub.ip(`link show ${this.port}`);
   }
 
   /** Wi-Fi off: the host sees its link and its address go. */

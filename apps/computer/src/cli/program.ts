@@ -19,10 +19,10 @@ const DEVICE = "its name, id or HOST:PORT";
 
 const MORE_HELP = `
 Examples:
-  dfs                                         open the window
-  dfs receive                                 wait for files on this computer
-  dfs send Holiday --to "Kitchen laptop"      send a folder; run it again to resume
-  dfs share report.pdf                        show a QR code that any browser can open
+  dfs                                     open the window
+  dfs receive                             wait for files on this computer
+  dfs send Holiday --to "Kitchen laptop"  send a folder; run it again to resume
+  dfs share report.pdf                    show a QR code for any browser
 
 Exit codes: 0 completed, 1 failed, 2 wrong usage, 3 declined, 4 unreachable.`;
 

@@ -1,5 +1,7 @@
+import type { ThisDevice } from "@dfs/core/api/devices";
 import type { Transfer } from "@dfs/core/api/transfers";
 import { EXIT, type ExitCode, exitOfTransfer } from "../exit";
+import type { Output } from "../output";
 import { answerQuestions } from "../questions";
 import { Interrupted, type Shell, withEngine } from "../shell";
 import { watchTransfers } from "../watch-transfers";
@@ -37,12 +39,13 @@ export function receive(shell: Shell, { yes, once }: ReceiveOptions): Promise<Ex
     const stopAsking = answerQuestions(shell, engine, { yes });
     await engine.start({ listen: true, adopt: ["in"] });
 
-    const { id, name, hosts, port } = (await engine.api.devices.nearby()).self;
+    const { self } = await engine.api.devices.nearby();
+    const { id, name, hosts, port } = self;
     output.event("listening", { port, hosts, name, id, inbox: folders.inbox });
-    const addresses = hosts.map((host) => `${host}:${port}`).join(", ");
-    output.note(`Receiving as "${name}"${addresses ? ` at ${addresses}` : ""}`, "info");
     output.note(`Files are saved in ${folders.inbox}. Ctrl-C stops.`);
-    if (hosts.length === 0) output.failure("no-network");
+    const showAddress = addressLine(output);
+    showAddress(self);
+    engine.subscribe((event) => event.type === "nearby" && showAddress(event.nearby.self));
 
     const code = await finished;
     stopAsking();
@@ -53,4 +56,16 @@ export function receive(shell: Shell, { yes, once }: ReceiveOptions): Promise<Ex
     if (error instanceof Interrupted && !once) return EXIT.completed;
     throw error;
   });
+}
+
+/** Says where this device can be reached, and again whenever that changes. */
+function addressLine(output: Output): (self: ThisDevice) => void {
+  let shown: string | undefined;
+  return ({ name, hosts, port }) => {
+    const addresses = hosts.map((host) => `${host}:${port}`).join(", ");
+    if (port === null || addresses === shown) return;
+    shown = addresses;
+    if (addresses) output.note(`Receiving as "${name}" at ${addresses}`, "info");
+    else output.failure("no-network");
+  };
 }
