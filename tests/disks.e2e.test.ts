@@ -183,3 +183,24 @@ describe.concurrent.skipIf(!canMakeDisks)("a disk without room", () => {
     await expectOnly(receiver, video);
   });
 });
+
+describe.concurrent("--strip", () => {
+  test("leaves out a photo that it cannot clean, and exits with 1, unless told to keep it", async ({
+    lab,
+  }) => {
+    const { sender, receiver, receiving, send } = await listening(lab);
+    const folder = await makeTree(join(lab.folder(), "Trip"), {
+      "cut.jpg": "\xff\xd8 half a photo",
+      "notes.txt": "a",
+    });
+
+    const sending = sender.send(receiving.address, [folder, "--strip"]);
+
+    expect(await sending.exited).toBe(1);
+    expect(sending.all({ event: "uncleaned" })).toMatchObject([{ path: "Trip/cut.jpg" }]);
+    expect(await readdir(join(receiver.inbox, "Trip"))).toEqual(["notes.txt"]);
+
+    await send([folder, "--strip", "--keep-uncleaned"]);
+    expect(await hashTree(join(receiver.inbox, "Trip (1)"))).toEqual(await hashTree(folder));
+  });
+});

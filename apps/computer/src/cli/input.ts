@@ -43,7 +43,7 @@ const CTRL_Z = "\x1a";
 export function createTerminalInput(stdin: ReadStream, output: Output): Input {
   let keyListener: ((key: string) => void) | null = null;
   let prompting = false;
-  let ended = false;
+  let nextLook: NodeJS.Timeout | undefined;
 
   function onData(keys: Buffer) {
     const key = keys.toString();
@@ -58,12 +58,19 @@ export function createTerminalInput(stdin: ReadStream, output: Output): Input {
     else stdin.pause();
   }
 
+  /** Nothing tells a running job that it was brought to the foreground, so it looks now and then. */
+  function takeKeysInForeground() {
+    clearTimeout(nextLook);
+    if (!keyListener || prompting) return;
+    output.isInBackground = !isForeground();
+    if (output.isInBackground) nextLook = setTimeout(takeKeysInForeground, 2000).unref();
+    else listenForKeys(true);
+  }
+
   function suspend() {
     output.eraseBars?.();
     listenForKeys(false);
-    process.once("SIGCONT", () => {
-      if (keyListener && isForeground()) listenForKeys(true);
-    });
+    process.once("SIGCONT", takeKeysInForeground);
     process.kill(0, "SIGTSTP");
   }
 
@@ -78,25 +85,24 @@ export function createTerminalInput(stdin: ReadStream, output: Output): Input {
       close();
     });
     reader.once("SIGINT", () => process.emit("SIGINT", "SIGINT"));
+    reader.on("SIGCONT", () => reader.prompt());
     withdrawn?.addEventListener("abort", close);
     reader.prompt();
     await new Promise((resolve) => reader.once("close", resolve));
     withdrawn?.removeEventListener("abort", close);
     if (answer === null) output.stderr.write("\n");
-    ended = stdin.readableEnded;
     prompting = false;
-    if (keyListener) listenForKeys(true);
+    takeKeysInForeground();
     return answer;
   }
 
   return {
     isTerminal: true,
     readLine: async (text, withdrawn) =>
-      ended ? null : output.holding(() => prompt(text, withdrawn)),
+      stdin.readableEnded ? null : output.holding(() => prompt(text, withdrawn)),
     onKey(listener) {
-      if (!isForeground()) return null;
       keyListener = listener;
-      if (!prompting) listenForKeys(true);
+      takeKeysInForeground();
       return () => {
         keyListener = null;
         if (!prompting && stdin.isRaw) listenForKeys(false);

@@ -22,6 +22,8 @@ const LISTED_AT_MOST = 10;
 export class Output {
   /** Set while progress bars are drawn. Erases them, so that a line can take their place. */
   eraseBars: (() => void) | null = null;
+  /** A background job leaves the terminal to the shell. */
+  isInBackground = false;
   /** Lines wait here while a question is being typed. */
   private held: (() => void)[] | null = null;
   private readonly results: Stream;
@@ -38,7 +40,7 @@ export class Output {
 
   /** Whether progress bars may be drawn now. */
   get isLive(): boolean {
-    return this.stderr.isTTY === true && this.held === null;
+    return this.stderr.isTTY === true && this.held === null && !this.isInBackground;
   }
 
   /** One JSON line, with `--json` only. */

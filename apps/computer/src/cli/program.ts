@@ -63,7 +63,7 @@ function addTransferCommands(program: Command, run: Run): void {
     .command("send")
     .summary("send files, folders or text to a device")
     .description(
-      "Send files, folders or text. Folder a/b lands as b. Run again after an interruption, it resumes. At a terminal, p pauses, r resumes and c cancels.",
+      "Send files, folders or text. Folder a/b lands as b. Run again after an interruption, it resumes. At a terminal, p pauses, r resumes and c twice cancels.",
     )
     .argument("[path...]", "files and folders")
     .requiredOption("-t, --to <device>", `the receiver: ${DEVICE}`, parseName)

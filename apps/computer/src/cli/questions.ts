@@ -89,7 +89,8 @@ function announce({ output }: Shell, question: Question): string {
 
 async function ask(shell: Shell, question: Question, withdrawn: AbortSignal): Promise<boolean> {
   const given = await confirm(shell, announce(shell, question), withdrawn);
-  if (given && question.kind === "code") shell.output.note("Confirmed here.", "neutral");
+  if (given && question.kind === "code")
+    shell.output.note("Confirmed here. It goes on once both sides have.", "neutral");
   return given;
 }
 

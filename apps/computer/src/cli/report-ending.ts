@@ -15,6 +15,9 @@ export async function reportEnding(
   transfer: Transfer,
 ): Promise<void> {
   const { id: transferId, inbox, peerName, status, errorCode } = transfer;
+  if (errorCode === "replaced") {
+    return output.note(`${describeItems(transfer)} has changed, so it is sent afresh.`);
+  }
   const hasNews = transfer.failedCount > 0 || (inbox !== null && transfer.doneCount > 0);
   const items = hasNews ? await transfers.items(transferId) : [];
   const done = items.filter((item) => item.status === "done");

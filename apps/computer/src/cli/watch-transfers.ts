@@ -38,11 +38,15 @@ export async function watchTransfers(
   const running = new Map<string, Transfer>();
   const lastStatus = new Map<string, string>();
   let stopKeys: Cancel | null | undefined;
+  let isCancelArmed = false;
   let endings = Promise.resolve();
   const fail = (error: unknown) => void reportError(output, error);
 
   function onKey(key: string) {
-    const action = ACTION_OF_KEY[key];
+    // Someone who types their next command ahead must not lose the transfer to its first "c".
+    isCancelArmed = key === "c" && !isCancelArmed;
+    bars?.setHint(isCancelArmed ? "Press c again to cancel" : KEYS_HINT);
+    const action = isCancelArmed ? undefined : ACTION_OF_KEY[key];
     if (action) for (const id of running.keys()) client.api.transfers[action](id).catch(fail);
   }
 
@@ -65,6 +69,7 @@ export async function watchTransfers(
   function releaseKeys() {
     stopKeys?.();
     stopKeys = undefined;
+    isCancelArmed = false;
     bars?.setHint(null);
   }
 

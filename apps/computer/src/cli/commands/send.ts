@@ -1,6 +1,6 @@
+import type { DraftSummary } from "@dfs/core/api/drafts";
 import type { Transfer } from "@dfs/core/api/transfers";
 import type { Engine } from "@dfs/core/engine";
-import { Failure } from "@dfs/core/failure";
 import { hasEnded } from "@dfs/view/status";
 import { CommandError, EXIT, type ExitCode, exitOfTransfer } from "../exit";
 import { findDevice } from "../find-device";
@@ -32,18 +32,27 @@ export async function send(shell: Shell, paths: string[], options: SendOptions):
     const draft = await createDraft(output, engine.api.drafts, picks, options);
     if (draft.itemCount === 0) {
       await engine.api.drafts.discard(draft.id);
-      throw new Failure("nothing-to-send");
+      output.note("Nothing was sent.", "danger");
+      return EXIT.failed;
     }
     const { id } = await engine.api.transfers.send(draft.id, device.id);
     const transfer = await endingOf(engine, id);
     stopAsking();
     await stopWatching();
     if (transfer.canRetry) output.note("Run the same command again to send what is missing.");
-    return exitOfTransfer(transfer);
+    if (transfer.status !== "completed" || isWhole(draft, options)) return exitOfTransfer(transfer);
+    output.note("Some of what you named was left out, as listed above.", "warning");
+    return EXIT.failed;
   }).catch((error) => {
     if (error instanceof Interrupted) output.note("Stopped. Run the same command again to resume.");
     throw error;
   });
+}
+
+/** A script may delete the originals on exit code 0. Links hold no data, so they do not count. */
+function isWhole({ skipped, uncleaned }: DraftSummary, { keepUncleaned }: DraftOptions): boolean {
+  const onlyLinks = skipped.every(({ reason }) => reason === "link-or-special");
+  return onlyLinks && (uncleaned.length === 0 || keepUncleaned === true);
 }
 
 function endingOf({ api, subscribe }: Engine, id: string): Promise<Transfer> {
