@@ -1,10 +1,12 @@
-import { NativeEventEmitter, type NativeModule, NativeModules } from "react-native";
+import { NativeEventEmitter, NativeModules } from "react-native";
 
 /**
  * The native half of react-native-tcp-socket. Its JavaScript half is left out: it converts base64
  * byte by byte, and it crashes Android by destroying sockets that never connected.
  */
-interface TcpModule extends NativeModule {
+interface TcpModule {
+  addListener(event: string): void;
+  removeListeners(count: number): void;
   connect(id: number, host: string, port: number, options: { connectTimeout: number }): void;
   listen(id: number, options: { host: string; port: number; reuseAddress: boolean }): void;
   write(id: number, base64: string, messageId: number): void;

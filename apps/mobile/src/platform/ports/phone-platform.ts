@@ -1,8 +1,8 @@
-import { createNodeStyleCrypto } from "@dfs/core/ports/node-style-crypto";
 import type { Platform } from "@dfs/core/ports/platform";
+import { newId } from "@dfs/core/util/ids";
 import { deviceName, modelName } from "expo-device";
-import QuickCrypto from "react-native-quick-crypto";
 import { clock } from "./clock";
+import { crypto } from "./crypto";
 import { openDatabase } from "./database";
 import { discovery } from "./discovery";
 import { files } from "./files";
@@ -15,7 +15,7 @@ import { clearWorkingCopies } from "./working-copies";
 /** All that transfers and rooms need. The codecs and archives are added by `connectApp`. */
 export function createPhonePlatform(): Platform {
   clearWorkingCopies();
-  const self = QuickCrypto.randomUUID();
+  const self = newId(crypto);
   // Since iOS 16 every iPhone calls itself "iPhone". Its model tells more.
   const ownName = /^(iPhone|iPad)$/.test(deviceName ?? "") ? null : deviceName;
   return {
@@ -28,7 +28,7 @@ export function createPhonePlatform(): Platform {
       vault: `${APP_FOLDERS.private}/vault`,
     },
     clock,
-    crypto: createNodeStyleCrypto(QuickCrypto),
+    crypto,
     sockets,
     network,
     discovery,
