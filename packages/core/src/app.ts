@@ -31,9 +31,13 @@ export async function createApp(
   const engine = await createEngine(platform, options);
   const rooms = createRooms(engine.context, options.guestPage);
   const library = createLibrary(engine.context);
+  const devices = {
+    ...engine.api.devices,
+    refresh: async () => void (await Promise.all([engine.api.devices.refresh(), rooms.refresh()])),
+  };
 
   return {
-    api: { ...engine.api, ...library.api, rooms: rooms.api },
+    api: { ...engine.api, ...library.api, devices, rooms: rooms.api },
 
     subscribe(listener) {
       const cancels = [engine, library, rooms].map((part) => part.subscribe(listener));

@@ -1,13 +1,26 @@
 import { base64 } from "@scure/base";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Peer } from "../channel/identity";
 import type { Platform } from "../ports/platform";
 import type { Address } from "../ports/sockets";
 import { inTransaction } from "../storage/database";
+import { prepared, preparedUpsert } from "../storage/prepared";
 import { devices } from "../storage/schema";
 import { Emitter } from "../util/emitter";
 
 export type DeviceRow = typeof devices.$inferSelect;
+
+const storeRow = preparedUpsert(devices, devices.id);
+const byId = prepared((database) =>
+  database
+    .select()
+    .from(devices)
+    .where(eq(devices.id, sql.placeholder("id")))
+    .prepare(),
+);
+const allTrusted = prepared((database) =>
+  database.select().from(devices).where(eq(devices.trusted, true)).prepare(),
+);
 
 /** The stored devices: those that are trusted, and those that a transfer went to or came from. */
 export class KnownDevices {
@@ -16,11 +29,11 @@ export class KnownDevices {
   constructor(private readonly platform: Pick<Platform, "database" | "clock">) {}
 
   get(id: string): DeviceRow | undefined {
-    return this.platform.database.select().from(devices).where(eq(devices.id, id)).get();
+    return byId(this.platform.database).all({ id })[0];
   }
 
   trusted(): DeviceRow[] {
-    return this.platform.database.select().from(devices).where(eq(devices.trusted, true)).all();
+    return allTrusted(this.platform.database).all();
   }
 
   /** Only for the very key that is stored. */
@@ -56,14 +69,9 @@ export class KnownDevices {
   /** Stores what a proven key says about itself. */
   remember(peer: Peer, address?: Address, changes: Partial<DeviceRow> = {}): void {
     const { database } = this.platform;
-    inTransaction(database, () => {
-      const row = { ...this.describe(peer, address), ...changes };
-      database
-        .insert(devices)
-        .values(row)
-        .onConflictDoUpdate({ target: devices.id, set: row })
-        .run();
-    });
+    inTransaction(database, () =>
+      storeRow(database, { ...this.describe(peer, address), ...changes }),
+    );
     this.changed.emit();
   }
 

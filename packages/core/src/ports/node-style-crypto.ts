@@ -50,13 +50,19 @@ export function createNodeStyleCrypto<Key>(lib: NodeStyleCrypto<Key>): AppCrypto
     return digester.digest();
   };
 
+  // Importing a key costs more than using it, and each is used several times.
+  const imported = new WeakMap<Uint8Array, Key>();
+  const importPrivate = (raw: Uint8Array) => {
+    const der = () => concatBytes([PKCS8_HEADER, raw]);
+    const key =
+      imported.get(raw) ?? lib.createPrivateKey({ key: der(), format: "der", type: "pkcs8" });
+    imported.set(raw, key);
+    return key;
+  };
+
   const agree = (privateKey: Uint8Array, publicKey: Uint8Array) =>
     lib.diffieHellman({
-      privateKey: lib.createPrivateKey({
-        key: concatBytes([PKCS8_HEADER, privateKey]),
-        format: "der",
-        type: "pkcs8",
-      }),
+      privateKey: importPrivate(privateKey),
       publicKey: lib.createPublicKey({
         key: concatBytes([SPKI_HEADER, publicKey]),
         format: "der",

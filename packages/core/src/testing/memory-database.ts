@@ -1,4 +1,4 @@
-import { DatabaseSync } from "node:sqlite";
+import { DatabaseSync, type StatementSync } from "node:sqlite";
 import { BetterSQLiteSession } from "drizzle-orm/better-sqlite3/session";
 import { BaseSQLiteDatabase, SQLiteSyncDialect } from "drizzle-orm/sqlite-core";
 import type { Database } from "../ports/platform";
@@ -6,9 +6,11 @@ import type { Database } from "../ports/platform";
 /** Real SQLite, in memory. */
 export function createMemoryDatabase(): { database: Database; connection: DatabaseSync } {
   const connection = new DatabaseSync(":memory:");
+  const statements = new Map<string, StatementSync>();
   const client = {
     prepare(sql: string) {
-      const statement = connection.prepare(sql);
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
       const reading = <Row>(shape: (row: Record<string, unknown>) => Row) => {
         const all = (...values: unknown[]) => statement.all(...values).map(shape);
         return { all, get: (...values: unknown[]) => all(...values)[0] };

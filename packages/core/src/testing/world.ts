@@ -103,7 +103,10 @@ export class TestDevice {
 
   /** Newest first. */
   get transfers(): Transfer[] {
-    return this.engine.context.ledger.select(undefined).map(snapshotOf);
+    const query = "select id from transfers order by started_at desc, rowid desc";
+    const { ledger } = this.engine.context;
+    const rows = this.storage.connection.prepare(query).all();
+    return rows.flatMap(({ id }) => ledger.get(String(id)) ?? []).map(snapshotOf);
   }
 
   /** The ports of a new process on this device. */

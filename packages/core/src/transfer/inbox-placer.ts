@@ -1,6 +1,11 @@
 import type { Files, NameRules } from "../ports/files";
 import { baseName, checkPath, folderName, localName } from "./paths";
 
+export type PlacerFiles = Pick<
+  Files,
+  "ensureFolder" | "nameRules" | "join" | "stat" | "makeFolder" | "move"
+>;
+
 /** Remembers which local folder each of a sender's top folders became. */
 export interface RootNames {
   get(name: string): string | undefined;
@@ -21,13 +26,13 @@ export class InboxPlacer {
   private readonly nextClash = new Map<string, number>();
 
   private constructor(
-    private readonly files: Files,
+    private readonly files: PlacerFiles,
     private readonly inbox: string,
     private readonly rules: NameRules,
     private readonly roots: RootNames,
   ) {}
 
-  static async open(files: Files, inbox: string, roots: RootNames = new Map()) {
+  static async open(files: PlacerFiles, inbox: string, roots: RootNames = new Map()) {
     await files.ensureFolder(inbox);
     return new InboxPlacer(files, inbox, await files.nameRules(inbox), roots);
   }

@@ -27,7 +27,10 @@ export function textReader(text: string, modifiedAt: number): ItemReader {
 }
 
 /** Reads what the user picked. */
-export function pickedSource(files: Files, picked: readonly SourceItem[]): ItemSource {
+export function pickedSource(
+  files: Pick<Files, "openReader">,
+  picked: readonly SourceItem[],
+): ItemSource {
   return {
     async open({ index }) {
       const item = picked[index];

@@ -5,6 +5,7 @@ import type { Page, TransferMode } from "../api/transfers";
 import { Failure } from "../failure";
 import type { Platform } from "../ports/platform";
 import { inTransaction } from "../storage/database";
+import { prepared } from "../storage/prepared";
 import { transfers } from "../storage/schema";
 import type { Temporaries } from "../storage/temporaries";
 import { deleteItems } from "../storage/transfer-items";
@@ -14,6 +15,18 @@ import { ignore } from "../util/ignore";
 import { stagingFolderOf } from "./inbox-sink";
 import { canRetry, ENDINGS, hasEnded } from "./status";
 import { TransferRecord, type TransferRow } from "./transfer-record";
+
+const matching = (...fields: ("id" | "direction" | "peerId" | "offerId")[]) =>
+  prepared((database) => {
+    const conditions = fields.map((field) => eq(transfers[field], sql.placeholder(field)));
+    return database
+      .select()
+      .from(transfers)
+      .where(and(...conditions))
+      .prepare();
+  });
+const byId = matching("id");
+const byOffer = matching("direction", "peerId", "offerId");
 
 export interface NewTransfer {
   direction: "in" | "out";
@@ -109,12 +122,12 @@ export class Ledger {
   }
 
   get(id: string): TransferRow | undefined {
-    return this.select(eq(transfers.id, id))[0];
+    return this.running.get(id)?.row ?? byId(this.platform.database).all({ id })[0];
   }
 
   findByOffer(direction: "in" | "out", peerId: string, offerId: string): TransferRow | undefined {
-    const { peerId: peer, offerId: offer, direction: way } = transfers;
-    return this.select(and(eq(peer, peerId), eq(offer, offerId), eq(way, direction)))[0];
+    const [row] = byOffer(this.platform.database).all({ direction, peerId, offerId });
+    return row && this.freshest(row);
   }
 
   /** Newest first. A running transfer's row is the one in memory. */
@@ -123,7 +136,7 @@ export class Ledger {
     const ordered = query.orderBy(desc(transfers.startedAt), desc(sql`rowid`));
     const rows =
       page.limit < 0 ? ordered.all() : ordered.limit(page.limit).offset(page.offset).all();
-    return rows.map((row) => this.running.get(row.id)?.row ?? row);
+    return rows.map((row) => this.freshest(row));
   }
 
   /** Unfinished transfers whose process has gone. */
@@ -155,6 +168,8 @@ export class Ledger {
       database.update(transfers).set({ owner: null }).where(isUnclaimed).run();
     }
     for (const holder of this.temporaries.holders()) {
+      // A room lets go of its own copies when it ends.
+      if (holder.startsWith("room/")) continue;
       const row = this.get(holder);
       const isGone = row ? isOver(row) : holder !== processes.self && !processes.isAlive(holder);
       if (isGone && !this.running.has(holder)) await this.temporaries.release(holder);
@@ -178,6 +193,10 @@ export class Ledger {
       if (mayHaveFiles) await this.sweep(row).catch(ignore);
     }
     this.events.emit({ type: "history-cleared" });
+  }
+
+  private freshest(row: TransferRow): TransferRow {
+    return this.running.get(row.id)?.row ?? row;
   }
 
   private track(row: TransferRow, isStored: boolean): TransferRecord {

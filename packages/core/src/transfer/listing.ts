@@ -9,6 +9,8 @@ import { isPathTooLong, offeredName } from "./paths";
 
 export const TEXT_NAME = "Text.txt";
 
+type ListedFiles = { stat: Files["stat"]; list: Files["list"] };
+
 export interface Listing {
   items: SourceItem[];
   skipped: Skipped[];
@@ -16,7 +18,7 @@ export interface Listing {
 
 /** Lists what a selection holds, without reading any file. */
 export async function listPicks(
-  platform: { files: Files; clock: Clock },
+  platform: { files: ListedFiles; clock: Clock },
   picks: readonly Pick[],
 ): Promise<Listing> {
   const lister = new Lister(platform.files, platform.clock);
@@ -34,7 +36,7 @@ class Lister {
   private pathLength = 0;
 
   constructor(
-    private readonly files: Files,
+    private readonly files: ListedFiles,
     private readonly clock: Clock,
   ) {}
 

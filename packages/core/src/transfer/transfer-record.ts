@@ -3,6 +3,7 @@ import type { Transfer } from "../api/transfers";
 import type { Cancel } from "../ports/clock";
 import type { Platform } from "../ports/platform";
 import { inTransaction } from "../storage/database";
+import { preparedUpsert } from "../storage/prepared";
 import { transfers } from "../storage/schema";
 import { insertItems, type StoredItem, selectItems, updateItems } from "../storage/transfer-items";
 import type { Emitter } from "../util/emitter";
@@ -11,6 +12,8 @@ import { canRetry, reduceStatus, type StatusEvent } from "./status";
 import { Tally } from "./tally";
 
 export type TransferRow = typeof transfers.$inferSelect;
+
+const storeRow = preparedUpsert(transfers, transfers.id);
 
 const TICK_MS = 200;
 /** Few enough rows for one step not to freeze a phone's screen. */
@@ -163,11 +166,7 @@ export class TransferRecord {
     const { database } = this.platform;
     const { row } = this;
     inTransaction(database, () => {
-      database
-        .insert(transfers)
-        .values(row)
-        .onConflictDoUpdate({ target: transfers.id, set: row })
-        .run();
+      storeRow(database, row);
       if (items.length > 0) updateItems(database, row.id, items);
     });
     this.isStored = true;
