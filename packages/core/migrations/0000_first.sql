@@ -1,3 +1,76 @@
+CREATE TABLE `hosted_rooms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mode` text NOT NULL,
+	`session_key` text NOT NULL,
+	`host_name` text NOT NULL,
+	`port` integer NOT NULL,
+	`inbox` text,
+	`locked` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`used_at` integer NOT NULL,
+	`owner` text
+);
+--> statement-breakpoint
+CREATE TABLE `joined_rooms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mode` text NOT NULL,
+	`host` text NOT NULL,
+	`port` integer NOT NULL,
+	`host_fingerprint` text NOT NULL,
+	`host_name` text NOT NULL,
+	`key_salt` text NOT NULL,
+	`name` text NOT NULL,
+	`inbox` text,
+	`auto_save` integer NOT NULL,
+	`is_member` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`owner` text
+);
+--> statement-breakpoint
+CREATE TABLE `room_drops` (
+	`room_id` text NOT NULL,
+	`id` text NOT NULL,
+	`number` integer NOT NULL,
+	`sender_id` text NOT NULL,
+	`sender_name` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`transfer_id` text,
+	`inbox` text,
+	`selection` text,
+	`items` text NOT NULL,
+	`withdrawn_items` text NOT NULL,
+	`withdrawn` integer NOT NULL,
+	PRIMARY KEY(`room_id`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `room_members` (
+	`room_id` text NOT NULL,
+	`id` text NOT NULL,
+	`name` text NOT NULL,
+	`platform` text NOT NULL,
+	`joined_at` integer NOT NULL,
+	`removed` integer NOT NULL,
+	PRIMARY KEY(`room_id`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `room_saves` (
+	`transfer_id` text PRIMARY KEY NOT NULL,
+	`room_id` text NOT NULL,
+	`drop_id` text NOT NULL,
+	`indexes` text NOT NULL,
+	`saved` text NOT NULL,
+	`saved_bytes` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `room_saves_by_room` ON `room_saves` (`room_id`);--> statement-breakpoint
+CREATE TABLE `room_thumbnails` (
+	`room_id` text NOT NULL,
+	`drop_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`jpeg` text,
+	PRIMARY KEY(`room_id`, `drop_id`, `position`)
+);
+--> statement-breakpoint
 CREATE TABLE `vault_lock` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`salt` text NOT NULL,
