@@ -1,4 +1,8 @@
-/** The iOS share extension wakes the app with an address that is no route. */
+/** Turns the addresses that open the app, and are no routes, into routes. */
 export function redirectSystemPath({ path }: { path: string }): string {
-  return path.includes("dataUrl=") ? "/" : path;
+  // From the iOS share extension. `useShareSheet` fetches what it left.
+  if (path.includes("dataUrl=")) return "/";
+  // From another device's QR code, scanned with the system's camera.
+  if (/^dfs:\/\/[^/?#]+:\d+\/?(#|$)/.test(path)) return `/connect?link=${encodeURIComponent(path)}`;
+  return path;
 }
