@@ -18,6 +18,7 @@ export const Join = message("join", {
   sessionKey: v.nullable(SessionKeySchema),
 });
 export const CodeNeeded = message("code-needed", {});
+export const CodePassed = message("code-passed", {});
 export const Welcome = message("welcome", { roomId: IdSchema, mode: v.picklist(["room", "qr"]) });
 export const Rename = message("rename", { name: NameSchema });
 export const Leave = message("leave", {});

@@ -15,11 +15,12 @@ export interface DoorParts {
 }
 
 /** Takes a channel whose key is proven. Resolves once it is let in, turned away or shown a code. */
-export type Greeter = (channel: Channel) => Promise<void>;
+type Greeter = (channel: Channel) => Promise<void>;
 
 /** One listening port, shared by browsers and apps. It bounds what strangers can hold open. */
 export class Door {
   private listener: Listener | undefined;
+  private isClosed = false;
   private readonly site: Site;
   private readonly sockets = new Set<Socket>();
   /** Sockets that carry no channel, oldest first. */
@@ -29,7 +30,7 @@ export class Door {
 
   constructor(
     private readonly parts: DoorParts,
-    public greet: Greeter,
+    private readonly greet: Greeter,
   ) {
     const { crypto, clock } = parts.endpoint();
     this.site = new Site({
@@ -44,13 +45,23 @@ export class Door {
     return this.listener?.port ?? 0;
   }
 
-  /** Call it again to listen afresh: a suspended phone loses its listeners without a word. */
-  async listen(port: number): Promise<void> {
+  /**
+   * Takes the first free one of `ports`. Call it again to listen afresh: a suspended phone loses
+   * its listeners without a word.
+   */
+  async listen([port = 0, ...others]: number[]): Promise<void> {
     await this.listener?.close();
-    this.listener = await this.parts.sockets.listen(port, (socket) => this.accept(socket));
+    try {
+      this.listener = await this.parts.sockets.listen(port, (socket) => this.accept(socket));
+    } catch (error) {
+      if (others.length === 0) throw error;
+      await this.listen(others);
+    }
+    if (this.isClosed) await this.listener?.close();
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     await this.listener?.close();
     for (const socket of [...this.sockets, ...this.knocking]) socket.close();
   }

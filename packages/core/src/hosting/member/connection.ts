@@ -9,7 +9,16 @@ import type { Socket } from "../../ports/sockets";
 import { RetrySchedule } from "../../transfer/retry-schedule";
 import { newId } from "../../util/ids";
 import { ROOM_LIMITS } from "../limits";
-import { CaughtUp, CodeNeeded, Join, Leave, Rename, Roster, Welcome } from "../messages";
+import {
+  CaughtUp,
+  CodeNeeded,
+  CodePassed,
+  Join,
+  Leave,
+  Rename,
+  Roster,
+  Welcome,
+} from "../messages";
 import type { ClientOptions, ClientState } from "./client-types";
 
 /** What the host says inside the channel when coming back is pointless. */
@@ -128,6 +137,9 @@ export class Connection {
 
     const lane = channel.main;
     channel.setPatience(ROOM_LIMITS.patienceMs);
+    lane.send(Join, { roomId: ticket?.roomId ?? null, sessionKey: ticket?.sessionKey ?? null });
+    if (!ticket) await this.checkCode(channel);
+
     lane.on(Welcome, ({ roomId, mode }) => {
       const hostFingerprint = channel.peer.fingerprint;
       this.retries.stop();
@@ -140,8 +152,7 @@ export class Connection {
         this.update({ status: "open", errorCode: null });
       });
     });
-    lane.send(Join, { roomId: ticket?.roomId ?? null, sessionKey: ticket?.sessionKey ?? null });
-    if (!ticket) await this.checkCode(channel);
+    if (!ticket) lane.send(CodePassed, {});
     return new Promise((resolve) => lane.onClose(resolve));
   }
 

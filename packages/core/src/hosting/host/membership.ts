@@ -1,0 +1,119 @@
+import { hex } from "@scure/base";
+import type { Channel } from "../../channel/channel";
+import type { EngineContext } from "../../engine-context";
+import { Failure, type FailureCode, toFailure } from "../../failure";
+import type { Member } from "../feed";
+import { SESSION_KEY_BYTES } from "../link";
+import { Leave, Rename, Welcome } from "../messages";
+import { found } from "../open-room";
+import { type JoinRequest, mayEnter, verifyByCode } from "./admission";
+import type { RoomStore } from "./room-store";
+import { Roster } from "./roster";
+import { Session } from "./session";
+
+interface MembershipEvents {
+  onSession(session: Session): void;
+  onChange(): void;
+  onName(memberId: string, name: string): void;
+  /** They will not be back. */
+  onGone(memberId: string, reason: FailureCode): void;
+}
+
+/** Lets members in and out of a hosted room, and holds their connections. */
+export class Membership {
+  readonly roster: Roster;
+  readonly sessions = new Map<string, Session>();
+  private readonly verifying = new Set<Channel>();
+  private ending: Failure | undefined;
+
+  constructor(
+    private readonly context: EngineContext,
+    private readonly store: RoomStore,
+    private readonly events: MembershipEvents,
+  ) {
+    this.roster = new Roster(context.platform.clock, store);
+  }
+
+  members(): Member[] {
+    const { id, profile } = this.context.self;
+    const host = { id, name: this.store.row.hostName, platform: profile.platform };
+    const others = this.roster.list().map(({ id, name, platform }) => {
+      const session = this.sessions.get(id);
+      return { id, name, platform, isHost: false, online: !!session, busy: !!session?.transfers };
+    });
+    return [{ ...host, isHost: true, online: true, busy: false }, ...others];
+  }
+
+  /** Throws the reason for a refusal. */
+  greet(channel: Channel, join: JoinRequest): void {
+    const check = () => {
+      if (this.ending) throw this.ending;
+      return mayEnter(this.store.row, this.roster, channel.peer.id, join);
+    };
+    if (check()) {
+      this.admit(channel);
+      return;
+    }
+    this.verifying.add(channel);
+    void verifyByCode(this.context, channel)
+      .then(() => {
+        // The room may have been locked or filled while the code was up.
+        check();
+        this.admit(channel);
+      })
+      .catch((error) => channel.close(toFailure(error)))
+      .then(() => this.verifying.delete(channel));
+  }
+
+  remove(memberId: string): void {
+    const member = found(this.roster.get(memberId));
+    // The key first: a crash in between must not leave them a way back in under a new name.
+    this.store.save({ sessionKey: newSessionKey(this.context) });
+    this.roster.revoke(member);
+    this.sessions.get(memberId)?.channel.close(new Failure("removed"));
+    this.events.onGone(memberId, "removed");
+    this.events.onChange();
+  }
+
+  /** Resolves once everyone has heard, or has had time to. */
+  async end(reason: FailureCode): Promise<void> {
+    this.ending = new Failure(reason);
+    const channels = [...this.sessions.values()].map(({ channel }) => channel);
+    channels.push(...this.verifying);
+    for (const channel of channels) channel.close(this.ending);
+    await Promise.all(channels.map((channel) => channel.closed));
+  }
+
+  private admit(channel: Channel): void {
+    const { events, sessions } = this;
+    const { peer, main } = channel;
+    if (!main.isOpen) return;
+    const enter = (name: string) => {
+      events.onName(peer.id, this.roster.enter({ ...peer, name }).name);
+      events.onChange();
+    };
+    enter(peer.name);
+    sessions.get(peer.id)?.channel.close(new Failure("replaced"));
+
+    const { id: roomId, mode } = this.store.row;
+    const session = new Session(channel, mode);
+    sessions.set(peer.id, session);
+    channel.allowLargeRecords();
+    main.send(Welcome, { roomId, mode });
+    events.onSession(session);
+    main.onClose(() => {
+      if (sessions.get(peer.id) === session) sessions.delete(peer.id);
+      events.onChange();
+    });
+    main.on(Rename, ({ name }) => enter(name));
+    main.on(Leave, () => {
+      this.roster.forget(peer.id);
+      channel.close();
+      events.onGone(peer.id, "cancelled");
+    });
+  }
+}
+
+export function newSessionKey({ crypto }: EngineContext): string {
+  return hex.encode(crypto.randomBytes(SESSION_KEY_BYTES));
+}

@@ -1,0 +1,64 @@
+import type { DeviceLabel } from "../../api/devices";
+import { LIMITS } from "../../limits";
+import type { Clock } from "../../ports/clock";
+import { foldText } from "../../util/fold-text";
+import type { MemberRow, RoomStore } from "./room-store";
+
+/** Leaves room for a number in brackets. */
+const STEM_LENGTH = LIMITS.deviceNameLength - 6;
+
+/** Who belongs to a hosted room, online or not, and who was removed from it. */
+export class Roster {
+  private readonly rows: Map<string, MemberRow>;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly store: RoomStore,
+  ) {
+    this.rows = new Map(store.members().map((row) => [row.id, row]));
+  }
+
+  get(memberId: string): MemberRow | undefined {
+    return this.rows.get(memberId);
+  }
+
+  list(): MemberRow[] {
+    return [...this.rows.values()].filter((row) => !row.removed);
+  }
+
+  /** Adds a member, or follows a change of name. */
+  enter({ id, name: wanted, platform }: DeviceLabel): MemberRow {
+    const known = this.rows.get(id);
+    const name = this.freeName(wanted, id);
+    if (known?.name === name) return known;
+    const joinedAt = known?.joinedAt ?? this.clock.now();
+    return this.save({ roomId: this.store.row.id, id, name, platform, joinedAt, removed: false });
+  }
+
+  /** Their key is refused from now on. */
+  revoke(member: MemberRow): void {
+    this.save({ ...member, removed: true });
+  }
+
+  forget(memberId: string): void {
+    this.store.deleteMember(memberId);
+    this.rows.delete(memberId);
+  }
+
+  /** `memberId` is null for the host. */
+  freeName(wanted: string, memberId: string | null): string {
+    const others = this.list().flatMap(({ id, name }) => (id === memberId ? [] : name));
+    if (memberId !== null) others.push(this.store.row.hostName);
+    const taken = new Set(others.map(foldText));
+    const stem = [...wanted].slice(0, STEM_LENGTH).join("");
+    let name = wanted;
+    for (let count = 2; taken.has(foldText(name)); count++) name = `${stem} (${count})`;
+    return name;
+  }
+
+  private save(row: MemberRow): MemberRow {
+    this.store.saveMember(row);
+    this.rows.set(row.id, row);
+    return row;
+  }
+}

@@ -1,0 +1,88 @@
+import type { Channel } from "../../channel/channel";
+import type { Lane } from "../../channel/lane";
+import { Failure } from "../../failure";
+import { ignore } from "../../util/ignore";
+import type { Member, RoomMode } from "../feed";
+import { ROOM_LIMITS } from "../limits";
+import { CaughtUp, DROPS_PER_MESSAGE, Post, Progress, Roster, Unpost } from "../messages";
+import type { FeedChange } from "./feed-keeper";
+import type { HostedDrop } from "./hosted-drop";
+
+interface RosterNews {
+  locked: boolean;
+  members: Member[];
+}
+
+/** One connected member: what they have open, and what they have yet to be told. */
+export class Session {
+  /** Uploads and downloads under way. */
+  transfers = 0;
+  private lanes = 0;
+  /** Only the latest state of each waits, so a member who reads slowly costs no more memory. */
+  private readonly untold = new Map<HostedDrop, boolean>();
+  private untoldRoster: RosterNews | undefined;
+  private isCaughtUp = false;
+  private isWaiting = false;
+
+  constructor(
+    readonly channel: Channel,
+    private readonly mode: RoomMode,
+  ) {}
+
+  get memberId(): string {
+    return this.channel.peer.id;
+  }
+
+  /** In a QR session a guest knows of nothing but the host's drops and their own. */
+  sees(drop: HostedDrop): boolean {
+    return this.mode === "room" || drop.isOwn || drop.row.senderId === this.memberId;
+  }
+
+  acceptLane(id: number): Lane {
+    if (this.lanes >= ROOM_LIMITS.lanesPerMember) throw new Failure("bad-message", "lanes");
+    const lane = this.channel.acceptLane(id);
+    this.lanes++;
+    lane.onClose(() => this.lanes--);
+    return lane;
+  }
+
+  /** The first call brings the whole feed. */
+  tell(changes: readonly FeedChange[], roster?: RosterNews): void {
+    for (const { drop, isRevised } of changes) {
+      if (this.sees(drop)) this.untold.set(drop, isRevised || this.untold.get(drop) === true);
+    }
+    this.untoldRoster = roster ?? this.untoldRoster;
+    if (!this.isWaiting) this.send();
+  }
+
+  private send(): void {
+    const lane = this.channel.main;
+    this.isWaiting = false;
+    if (this.isCaughtUp && this.untold.size === 0 && !this.untoldRoster) return;
+    if (this.untoldRoster) this.sendRoster(this.untoldRoster);
+
+    const progress: [string, number, number][] = [];
+    let count = 0;
+    for (const [drop, isRevised] of this.untold) {
+      if (count++ === DROPS_PER_MESSAGE) break;
+      this.untold.delete(drop);
+      const posted = drop.posted();
+      if (drop.row.withdrawn) lane.send(Unpost, { dropId: drop.id });
+      else if (isRevised) lane.send(Post, { drop: posted });
+      else progress.push([drop.id, posted.arrivedBytes, posted.thumbnailsUpTo]);
+    }
+    if (progress.length > 0) lane.send(Progress, { drops: progress });
+    if (!this.isCaughtUp && this.untold.size === 0) {
+      this.isCaughtUp = true;
+      lane.send(CaughtUp, {});
+    }
+    this.isWaiting = true;
+    lane.ready().then(() => this.send(), ignore);
+  }
+
+  private sendRoster({ locked, members }: RosterNews): void {
+    const seen = ({ id, isHost }: Member) => this.mode === "room" || isHost || id === this.memberId;
+    this.untoldRoster = undefined;
+    this.channel.main.send(Roster, { locked, members: members.filter(seen) });
+  }
+}
