@@ -34,8 +34,7 @@ export function connect(): Stores {
     } else if (status === "open" && ticket && !wasAdmitted) {
       wasAdmitted = true;
       // From here on the member's own key admits it, so the session key need not linger.
-      const isStored = session.update({ ticket: { ...ticket, sessionKey: null } });
-      if (isStored) history.replaceState(null, "", "/");
+      if (session.update({ ticket })) history.replaceState(null, "", "/");
       stores.saves.start();
     }
   });

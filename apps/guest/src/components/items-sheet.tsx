@@ -18,7 +18,7 @@ export function ItemsSheet({ source, onClose }: { source: Signal<Drop>; onClose(
   const [failure, setFailure] = useState<Failure | null>(null);
   const isWithdrawn = !room.feed.value.includes(source);
   useEffect(() => {
-    room.itemsOf(source.peek()).then(setListed, (error) => setFailure(toFailure(error)));
+    room.client.items(source.peek().id).then(setListed, (error) => setFailure(toFailure(error)));
   }, [room, source]);
 
   const gone = new Set(drop.unavailable);

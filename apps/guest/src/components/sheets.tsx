@@ -101,7 +101,6 @@ function TextSheet({ onClose }: { onClose(): void }) {
         id="text"
         class="field"
         rows={5}
-        // biome-ignore lint/a11y/noAutofocus: typing is all that this sheet is for
         autofocus
         value={text}
         aria-invalid={isTooLong}

@@ -25,7 +25,7 @@ export class Spool {
   private readonly staged = new Map<string, Staged>();
   private stream: BlobStream | undefined;
 
-  constructor(private readonly journal: Pick<Journal, "replay" | "add" | "remove">) {}
+  constructor(private readonly journal: Journal) {}
 
   /** Takes back what came before a reload. */
   async restore(): Promise<void> {

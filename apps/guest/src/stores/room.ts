@@ -1,4 +1,4 @@
-import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
+import type { Drop } from "@dfs/core/hosting/feed";
 import type { ClientEvent, RoomClient } from "@dfs/core/hosting/member/client-types";
 import { batch, computed, type Signal, signal } from "@preact/signals";
 import type { TabSession } from "./session";
@@ -33,10 +33,6 @@ export class RoomStore {
 
   senderOf(drop: Drop): string {
     return this.names.value.get(drop.senderId) ?? drop.senderName;
-  }
-
-  async itemsOf(drop: Drop): Promise<FeedItem[]> {
-    return drop.preview.length === drop.itemCount ? drop.preview : this.client.items(drop.id);
   }
 
   private take(event: ClientEvent): void {

@@ -3,7 +3,6 @@ import type { Drop } from "@dfs/core/hosting/feed";
 import { toUtf8 } from "@dfs/core/util/bytes";
 import { newId } from "@dfs/core/util/ids";
 import { computed, effect, signal, untracked } from "@preact/signals";
-import pLimit from "p-limit";
 import { browserCrypto } from "../platform/crypto";
 import { download } from "../saving/download";
 import { Save, type Wanted } from "../saving/save";
@@ -12,8 +11,6 @@ import { Spool } from "../spool/spool";
 import { Activity, type ActivityStore } from "./activity";
 import type { RoomStore } from "./room";
 import type { Choice, TabSession } from "./session";
-
-const LOOKUPS_AT_ONCE = 4;
 
 export type SaveState = "unsaved" | "saving" | "saved";
 
@@ -163,17 +160,17 @@ export class SaveStore {
 
   private async lookUp(choices: Choice[]): Promise<Wanted[]> {
     const drops = new Map(this.room.feed.value.map(({ value }) => [value.number, value]));
-    const found = await pLimit(LOOKUPS_AT_ONCE).map(choices, async (choice) => {
+    const lookUps = choices.map(async (choice) => {
       const drop = drops.get(choice.drop);
       if (!drop) return [];
       const chosen = choice.indexes && new Set(choice.indexes);
       const gone = new Set(drop.unavailable);
-      const items = (await this.room.itemsOf(drop)).filter(
+      const items = (await this.room.client.items(drop.id)).filter(
         ({ index }) => (chosen?.has(index) ?? true) && !gone.has(index),
       );
       return items.length > 0 ? [{ drop, items, sender: this.room.senderOf(drop) }] : [];
     });
-    return found.flat();
+    return (await Promise.all(lookUps)).flat();
   }
 
   private markSaved(arrived: Save["arrived"]): void {

@@ -146,7 +146,7 @@
 .of-5 {
   --columns: 4;
 }
-.of-5 .picture:first-child {
+.of-5 > :first-child {
   grid-area: span 2 / span 2;
   aspect-ratio: auto;
 }

@@ -109,7 +109,6 @@
   align-items: center;
   justify-content: center;
   gap: 16px;
-  min-height: 100vh;
   min-height: 100dvh;
   padding: 20px;
 }
