@@ -1,3 +1,4 @@
+import type { RoomMode } from "@dfs/core/hosting/feed";
 import { Argument, Command } from "commander";
 import { VERSION } from "../platform/installation";
 import type { ExitCode } from "./exit";
@@ -42,6 +43,7 @@ export function createProgram(run: Run): Command {
     .exitOverride();
 
   addTransferCommands(program.commandsGroup("Sending and receiving:"), run);
+  addRoomCommands(program.commandsGroup("Browsers and rooms:"), run);
   addDeviceCommands(program.commandsGroup("Devices:"), run);
   return program;
 }
@@ -107,6 +109,50 @@ function addTransferCommands(program: Command, run: Run): void {
     .action((id, _, command) =>
       run(command, async (shell) => (await import("./commands/history")).cancel(shell, id)),
     );
+}
+
+function addRoomCommands(program: Command, run: Run): void {
+  const withDropOptions = (command: Command) =>
+    command
+      .argument("[path...]", "files and folders to share")
+      .addOption(outOption())
+      .option("--text <text>", "share this text; - reads it from standard input")
+      .option("--strip", "remove location and camera data from copies of photos and videos")
+      .option("--keep-uncleaned", "with --strip, also share what could not be cleaned");
+  const addHost = (command: Command, mode: RoomMode) =>
+    withDropOptions(command)
+      .addOption(portOption())
+      .action((paths, options) =>
+        run(command, async (shell) =>
+          (await import("./commands/host-room")).hostRoom(shell, mode, paths, options),
+        ),
+      );
+
+  const share = program
+    .command("share")
+    .summary("show a QR code: any browser downloads and uploads")
+    .description(
+      "Show a QR code and a link. Any browser on this network can download the paths and upload files, until Ctrl-C or 15 minutes without use.",
+    );
+  addHost(share, "qr");
+
+  const room = program.command("room").description("host or join a group room");
+  const host = room
+    .command("host")
+    .summary("open a room where everyone sees what anyone drops")
+    .description("Open a room and drop the paths. Ctrl-C closes it for everyone.");
+  addHost(host, "room");
+
+  const join = room
+    .command("join")
+    .summary("join a room and save everything in it")
+    .description("Join a room, drop the paths, and save all that others drop until it closes.")
+    .argument("<link>", "the room's link or HOST:PORT; - reads it from standard input");
+  withDropOptions(join).action((link, paths, options) =>
+    run(join, async (shell) =>
+      (await import("./commands/join-room")).joinRoom(shell, link, paths, options),
+    ),
+  );
 }
 
 function addDeviceCommands(program: Command, run: Run): void {

@@ -1,0 +1,60 @@
+import { Failure } from "@dfs/core/failure";
+import { parseRoomLink } from "@dfs/core/hosting/link";
+import { describeItems } from "../describe";
+import { EXIT, type ExitCode } from "../exit";
+import { toPicks } from "../picks";
+import { reportError } from "../report-error";
+import { narrate } from "../rooms/narrate";
+import { type DropOptions, dropPicks, whenRoom, withRooms } from "../rooms/with-rooms";
+import { Interrupted, type Shell, unlessInterrupted } from "../shell";
+
+export async function joinRoom(
+  shell: Shell,
+  given: string,
+  paths: string[],
+  options: DropOptions,
+): Promise<ExitCode> {
+  const { output, input } = shell;
+  const asking = given === "-" ? input.readLine(input.isTerminal ? "Link:" : "") : given;
+  const link = (await unlessInterrupted(shell, Promise.resolve(asking))) ?? "";
+  parseRoomLink(link);
+  const picks = await toPicks(paths, options.text);
+
+  return withRooms(shell, async (scene) => {
+    const { rooms, inbox } = scene;
+    const over = whenRoom(rooms, ({ status }) => status === "ended" || status === "lost");
+    const room = await unlessInterrupted(shell, rooms.api.join(link, { inbox, autoSave: true }));
+    output.event("joined", { roomId: room.id, hostName: room.hostName, inbox });
+    output.note(`In the room of ${room.hostName}. Everything is saved in ${inbox}.`, "success");
+
+    const unsaved = new Map<string, string>();
+    rooms.subscribe((event) => {
+      if (event.type !== "room-feed") return;
+      for (const drop of event.changed) {
+        if (drop.mine || drop.saveStatus === "saved") unsaved.delete(drop.id);
+        else unsaved.set(drop.id, `${describeItems(drop)} from ${drop.senderName}`);
+      }
+      for (const dropId of event.removed) unsaved.delete(dropId);
+    });
+    await narrate(output, rooms, room);
+    // Running the command again is how saves that failed, as on a full disk, are retried.
+    const work = [rooms.api.saveAll(room.id), dropPicks(shell, scene, room.id, picks, options)];
+    for (const part of work) part.catch((error) => isNews(error) && reportError(output, error));
+
+    const { errorCode } = await unlessInterrupted(shell, over);
+    output.event("room", { status: "ended", error: errorCode, unsaved: unsaved.size });
+    output.list("Not saved in full:", [...unsaved.values()], "warning");
+    if (errorCode !== "room-closed") throw new Failure(errorCode ?? "connection-lost");
+    output.note("The host closed the room.");
+    return EXIT.completed;
+  }).catch((error) => {
+    if (error instanceof Interrupted) output.note("Stopped. Run the same command again to go on.");
+    throw error;
+  });
+}
+
+/** The end of the room, or of this command, is told once and not for each thing that it cut short. */
+function isNews(error: unknown): boolean {
+  const told = ["room-closed", "removed", "unreachable", "connection-lost"];
+  return !(error instanceof Failure && told.includes(error.code));
+}
