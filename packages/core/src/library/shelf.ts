@@ -68,9 +68,10 @@ export class Shelf {
 
   async moveOut(fileId: string): Promise<void> {
     const { files, folders } = this.platform;
+    const rows = this.withLivePartner(this.find(fileId), true);
     // The file goes back into its old folder rather than into a numbered twin of it.
     const placer = await InboxPlacer.open(files, folders.inbox, { get: (name) => name, set() {} });
-    for (const row of this.withLivePartner(this.find(fileId), true)) {
+    for (const row of rows) {
       const path = await placer.place(row.localUri, row.relativePath);
       this.update(row, {
         localUri: files.join(folders.inbox, path),

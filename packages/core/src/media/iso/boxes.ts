@@ -74,6 +74,19 @@ export function boxesIn(bytes: Uint8Array): Box[] {
   return boxes;
 }
 
+/** A wrong size or offset could otherwise pass metadata off as part of a picture. */
+export function refuseOverlap(kept: Span[], dropped: Span[]): void {
+  const reach = { kept: 0, dropped: 0 };
+  const all = [
+    ...kept.map((span) => ({ ...span, side: "kept", other: "dropped" }) as const),
+    ...dropped.map((span) => ({ ...span, side: "dropped", other: "kept" }) as const),
+  ];
+  for (const { start, end, side, other } of all.sort((a, b) => a.start - b.start)) {
+    if (start < reach[other]) throw damaged();
+    reach[side] = Math.max(reach[side], end);
+  }
+}
+
 export function findBox(boxes: Box[], type: string): Box | undefined {
   return boxes.find((box) => box.type === type);
 }

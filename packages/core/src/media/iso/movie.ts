@@ -6,6 +6,7 @@ import {
   boxesIn,
   findBox,
   handlerType,
+  refuseOverlap,
   requireBox,
   type Span,
 } from "./boxes";
@@ -48,23 +49,26 @@ export function cleanMovie(moov: Box): Movie {
   if (findBox(boxes, "cmov")) throw unsupported();
   const isFragmented = findBox(boxes, "mvex") !== undefined;
   const spans: Span[][] = [];
+  const dropped: Span[][] = [];
   const firstFrames: Span[] = [];
   for (const track of boxes.filter((box) => box.type === "trak")) {
     const parts = boxesIn(track.body);
     const handler = handlerType(requireBox(parts, "mdia", "hdlr"));
     const isPicture = PICTURE_TRACKS.has(handler);
+    const table = boxesIn(requireBox(parts, "mdia", "minf", "stbl").body);
+    const samples = sampleSpans(table, handler === "soun");
     if (!isPicture && handler !== "soun") {
       if (isFragmented) throw unsupported();
+      dropped.push(samples);
       blank(track);
       continue;
     }
-    const table = boxesIn(requireBox(parts, "mdia", "minf", "stbl").body);
-    const samples = sampleSpans(table, !isPicture);
     spans.push(samples);
     if (isPicture) firstFrames.push(...samples.slice(0, 1));
     cleanDescriptions(requireBox(table, "stsd"), isPicture);
   }
   if (spans.length === 0) throw damaged();
+  refuseOverlap(spans.flat(), dropped.flat());
   keepNeeded(moov);
   return { spans: spans.flat(), firstFrames, isFragmented };
 }

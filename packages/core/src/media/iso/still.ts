@@ -8,6 +8,7 @@ import {
   Fields,
   findBox,
   makeBox,
+  refuseOverlap,
   requireBox,
   type Span,
 } from "./boxes";
@@ -103,21 +104,30 @@ function keepLocations({ body }: Box, kept: Ids) {
   const entries: Uint8Array[] = [];
   const inFile: Span[] = [];
   const inline: Span[] = [];
+  const dropped: Span[] = [];
+  const seen = new Set<number>();
   for (let index = 0; index < count; index++) {
     const entryStart = fields.at;
-    const isKept = kept.has(fields.number(idBytes));
+    const id = fields.number(idBytes);
+    if (seen.has(id)) throw damaged();
+    seen.add(id);
+    const isKept = kept.has(id);
     const method = version > 0 ? fields.number(2) & 15 : 0;
     const isElsewhere = fields.number(2) !== 0;
     const base = fields.number(baseBytes);
     for (let extents = fields.number(2); extents > 0; extents--) {
       const start = base + fields.skip(indexBytes).number(offsetBytes);
       const length = fields.number(lengthBytes);
-      if (!isKept) continue;
+      if (!isKept) {
+        if (method === 0 && length > 0) dropped.push({ start, end: start + length });
+        continue;
+      }
       if (isElsewhere || method > 1 || length === 0) throw unsupported();
       (method === 0 ? inFile : inline).push({ start, end: start + length });
     }
     if (isKept) entries.push(body.subarray(entryStart, fields.at));
   }
+  refuseOverlap(inFile, dropped);
   return { bytes: listBox("iloc", head, idBytes, entries), inFile, inline };
 }
 
