@@ -1,6 +1,7 @@
 import { base64urlnopad, hex } from "@scure/base";
 import { stringify as uuidText } from "uuid";
 import { Failure } from "../failure";
+import { formatAddress, parseAddress } from "../nearby/address";
 import type { Address } from "../ports/sockets";
 import { USUAL_ROOM_PORT } from "./limits";
 
@@ -25,11 +26,8 @@ const FRAGMENT = /^[\w-]{64}/;
 const MAX_TEXT_LENGTH = 4096;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const SCHEME = /https?:\/\//i;
-const ADDRESS = /^([a-z\d](?:[a-z\d.-]*[a-z\d])?)(?::(\d+))?(?:[/?].*|[.,;!)>\]"'’”`]*)$/i;
-
-export function formatAddress({ host, port }: Address): string {
-  return `${host}:${port}`;
-}
+/** A path, a query that a chat app added, or the end of a sentence. */
+const AFTER_ADDRESS = /[/?].*|[.,;!)>"'’”`]+$/;
 
 /** The secrets go in the fragment, which a browser never sends. */
 export function formatRoomLink(address: Address, ticket: Ticket & { sessionKey: string }): string {
@@ -41,16 +39,10 @@ export function formatRoomLink(address: Address, ticket: Ticket & { sessionKey: 
 export function parseRoomLink(text: string): RoomLink {
   if (text.length > MAX_TEXT_LENGTH) throw new Failure("bad-link", "it is too long");
   const plain = text.normalize("NFKC").replace(INVISIBLE, "");
-  const link = (plain.split(SCHEME)[1] ?? plain).replace(/^[\s<(["'‘“`]+/, "");
+  const link = (plain.split(SCHEME)[1] ?? plain).replace(/^[\s<("'‘“`]+/, "");
   const [place = "", fragment = ""] = link.replace(/\s+/g, "").split(/#|%23/);
-
-  const [, host, portText] = ADDRESS.exec(place) ?? [];
-  const port = Number(portText ?? USUAL_ROOM_PORT);
-  if (!host || port < 1 || port > 65535) throw new Failure("bad-link", "it has no valid address");
-  return {
-    address: { host: host.toLowerCase(), port },
-    ticket: fragment ? parseTicket(fragment) : null,
-  };
+  const address = parsePlace(place.replace(AFTER_ADDRESS, ""));
+  return { address, ticket: fragment ? parseTicket(fragment) : null };
 }
 
 /** Whether a scanned code opens a room or a QR session. */
@@ -59,6 +51,17 @@ export function isRoomLink(text: string): boolean {
     return parseRoomLink(text).ticket !== null;
   } catch {
     return false;
+  }
+}
+
+function parsePlace(place: string): Address {
+  try {
+    const { host, port } = parseAddress(
+      /:\d+$/.test(place) ? place : `${place}:${USUAL_ROOM_PORT}`,
+    );
+    return { host, port };
+  } catch {
+    throw new Failure("bad-link", "it has no valid address");
   }
 }
 

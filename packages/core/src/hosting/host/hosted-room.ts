@@ -1,12 +1,13 @@
 import type { Channel } from "../../channel/channel";
 import type { EngineContext } from "../../engine-context";
 import { Failure, type FailureCode } from "../../failure";
+import { formatAddress } from "../../nearby/address";
 import type { TakenDraft } from "../../transfer/drafts";
 import { fromUtf8 } from "../../util/bytes";
 import { ignore } from "../../util/ignore";
 import type { Room, RoomDrop, RoomEvent, RoomItem } from "../api";
 import { Batch } from "../batch";
-import { formatAddress, formatRoomLink } from "../link";
+import { formatRoomLink } from "../link";
 import { found, type OpenRoom } from "../open-room";
 import { giveUpAll, scopeOf } from "../records";
 import { fromRuns, toRuns } from "../runs";

@@ -19,6 +19,7 @@ const REASONS = {
 } as const;
 
 type Status = keyof typeof REASONS;
+type ParserInput = Parameters<InstanceType<typeof HTTPParser>["execute"]>[0];
 type Headers = Record<string, string | number>;
 
 const COMMON_HEADERS: Headers = {
@@ -191,8 +192,8 @@ function headOf(status: Status, headers: Headers, staysOpen: boolean): Uint8Arra
 }
 
 /** The parser reads lines with `Buffer`'s `toString`, and the core has no `Buffer`. */
-function asParserInput(bytes: Uint8Array) {
+function asParserInput(bytes: Uint8Array): ParserInput {
   const text = (_encoding: string, start: number, end: number) =>
     fromUtf8(bytes.subarray(start, end));
-  return Object.defineProperty(bytes.subarray(), "toString", { value: text });
+  return Object.defineProperty(bytes.subarray(), "toString", { value: text }) as ParserInput;
 }

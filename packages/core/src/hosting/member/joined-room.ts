@@ -196,7 +196,7 @@ export class JoinedRoom implements OpenRoom {
     const isNew = status !== this.status;
     this.status = status;
     this.store.row.hostName = members[0]?.name ?? this.store.row.hostName;
-    if (isNew) this.transfers.setConnected(status === "open");
+    if (isNew && status !== "ended") this.transfers.setConnected(status === "open");
     if (isNew && status === "open") this.resumeWhere(isInterrupted);
     if (isNew && status === "lost") this.transfers.abort(new Failure("unreachable"));
     if (status === "ended") this.ending = this.wrapUp(errorCode).catch(ignore);
