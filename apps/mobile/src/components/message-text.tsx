@@ -24,8 +24,8 @@ export function MessageText({ text, lines }: { text: string; lines?: number }) {
       {parts.map(({ text: words, href }, place) =>
         // A link that was cut short would lead somewhere else.
         href && !(isCut && place === parts.length - 1) ? (
-          // biome-ignore lint/suspicious/noArrayIndexKey: the parts of a text never move
           <Text
+            // biome-ignore lint/suspicious/noArrayIndexKey: the parts of a text never move
             key={place}
             role="link"
             tone="accent"

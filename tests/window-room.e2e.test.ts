@@ -1,0 +1,123 @@
+import { join } from "node:path";
+import jsQR from "jsqr";
+import { PNG } from "pngjs";
+import { describe, expect } from "vitest";
+import { hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
+import { test } from "./support/test.ts";
+import { type AppWindow, canOpenWindows, openTwoWindows } from "./support/window.ts";
+
+/** Reads the code from the screen's pixels, as a camera would. */
+async function scan({ page }: AppWindow): Promise<string> {
+  const { data, width, height } = PNG.sync.read(
+    await page.getByRole("img", { name: "QR code" }).screenshot(),
+  );
+  return jsQR(new Uint8ClampedArray(data), width, height)?.data ?? "";
+}
+
+async function enter(window: AppWindow, link: string) {
+  await window.goHome();
+  await window.press("Group Room");
+  await window.field("Room link or address").fill(link);
+  await window.press("Join");
+}
+
+async function drop(window: AppWindow, path: string) {
+  await window.press("Add items");
+  await window.choose(path);
+  await window.press("Send");
+  await window.button("Add items").waitFor();
+}
+
+describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
+  test("a room shares both ways, and its host can withdraw, lock, remove and close", async ({
+    lab,
+  }) => {
+    const { laptop: host, phone: member } = await openTwoWindows(lab);
+    await host.press("Group Room");
+    await host.press("Start a room");
+    const link = await scan(host);
+    const album = await makeTree(join(lab.folder(), "album"), {
+      "one.bin": MIB,
+      "sub/two.bin": 10,
+    });
+    await drop(host, album);
+
+    await enter(member, link);
+    await host.shows(member.name);
+    await member.press("Show album");
+    await member.press("Save one.bin");
+    await member.shows(/Saved$/);
+    await member.press("Back");
+    await member.press("Save all");
+    await member.shows("Saved");
+    expect(await hashTree(join(member.device.inbox, "album"))).toEqual(await hashTree(album));
+
+    const report = await makeFile(join(lab.folder(), "report.pdf"), MIB);
+    await drop(member, report);
+    await host.shows("Saved");
+    expect(await hashFile(join(host.device.inbox, "report.pdf"))).toBe(await hashFile(report));
+
+    await member.page.getByRole("switch", { name: "Save automatically" }).click();
+    await host.press("Add items");
+    await host.tab("Text");
+    await host.field("Text or link").fill("Dinner at eight");
+    await host.press("Send");
+    await member.shows("Dinner at eight");
+    await expect
+      .poll(async () => Object.keys(await hashTree(member.device.inbox)), { timeout: 45_000 })
+      .toContainEqual(expect.stringMatching(/\.txt$/));
+    expect([
+      ...(await host.accessibilityFaults()),
+      ...(await member.accessibilityFaults()),
+    ]).toEqual([]);
+
+    await member.press("Withdraw report.pdf");
+    await member.press("Withdraw");
+    await host.text("report.pdf").waitFor({ state: "hidden" });
+
+    await host.press(`Remove ${member.name}`);
+    await host.press("Remove");
+    await member.shows("The host removed you");
+    await enter(member, link);
+    await member.shows(/^This code is no longer valid/);
+
+    const newLink = await scan(host);
+    const letsIn = host.page.getByRole("switch", { name: "Let new members join" });
+    await letsIn.click();
+    await host.shows("Locked");
+    await enter(member, newLink);
+    await member.shows(/^The room is not taking new members/);
+    await letsIn.click();
+    await host.shows("Open");
+    await member.press("Join");
+    await member.shows("Dinner at eight");
+
+    await host.press("Close room");
+    await host.page.getByRole("alertdialog").getByRole("button", { name: "Close room" }).click();
+    await member.shows("The host ended this session");
+    await host.heading("Home").waitFor();
+    expect([...host.errors, ...member.errors]).toEqual([]);
+  });
+
+  test("QR Share lets a typed address in by the code, takes an upload, and stops", async ({
+    lab,
+  }) => {
+    const { laptop: guest, phone: host } = await openTwoWindows(lab);
+    await host.press("Receive via QR");
+    await host.shows("Nobody has opened the page yet.");
+    expect(await host.accessibilityFaults()).toEqual([]);
+
+    await enter(guest, await host.text(/^[\d.]+:\d+$/).innerText());
+    expect(await guest.shownCode()).toBe(await host.shownCode());
+    await Promise.all([host.press("Codes match"), guest.press("Codes match")]);
+    const upload = await makeFile(join(lab.folder(), "upload.zip"), MIB);
+    await drop(guest, upload);
+    await host.shows("Saved");
+    expect(await hashFile(join(host.device.inbox, "upload.zip"))).toBe(await hashFile(upload));
+
+    await host.shows("Online · Computer");
+    await host.press("Stop");
+    await guest.shows("The host ended this session");
+    expect([...host.errors, ...guest.errors]).toEqual([]);
+  });
+});
