@@ -6,7 +6,7 @@ async function gapsUntilGiveUp(holdMs) {
   const clock = new FakeClock();
   const start = clock.now();
   const times = [start];
-  let gaveUpAt;
+  let gaveUpAt = 0;
   new RetrySchedule(clock, {
     onDue: () => times.push(clock.now()),
     onGiveUp: () => {
