@@ -102,7 +102,8 @@ export function createTerminalInput(stdin: ReadStream, output: Output): Input {
       stdin.readableEnded ? null : output.holding(() => prompt(text, withdrawn)),
     onKey(listener) {
       keyListener = listener;
-      takeKeysInForeground();
+      // Before the first bar is drawn, and late enough that a short transfer never pays for it.
+      nextLook = setTimeout(takeKeysInForeground, 150).unref();
       return () => {
         keyListener = null;
         if (!prompting && stdin.isRaw) listenForKeys(false);

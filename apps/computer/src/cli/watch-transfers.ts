@@ -37,7 +37,7 @@ export async function watchTransfers(
   const bars = await loadBars(shell);
   const running = new Map<string, Transfer>();
   const lastStatus = new Map<string, string>();
-  let stopKeys: Cancel | null | undefined;
+  let stopKeys: Cancel | null = null;
   let isCancelArmed = false;
   let endings = Promise.resolve();
   const fail = (error: unknown) => void reportError(output, error);
@@ -59,16 +59,18 @@ export async function watchTransfers(
   function onProgress({ transferId, sentBytes, totalBytes, doneCount }: TransferProgress) {
     output.event("progress", { transferId, sentBytes, totalBytes, doneCount });
     const transfer = running.get(transferId);
-    if (!transfer) return;
-    showBar(transfer, sentBytes);
-    if (!keys || stopKeys !== undefined || sentBytes === totalBytes) return;
+    if (transfer) showBar(transfer, sentBytes);
+  }
+
+  function takeKeys() {
+    if (!keys || stopKeys) return;
     stopKeys = input.onKey(onKey);
     bars?.setHint(stopKeys && KEYS_HINT);
   }
 
   function releaseKeys() {
     stopKeys?.();
-    stopKeys = undefined;
+    stopKeys = null;
     isCancelArmed = false;
     bars?.setHint(null);
   }
@@ -82,6 +84,7 @@ export async function watchTransfers(
     if (line) output.note(line, TRANSFER_STATUS[status].tone);
     if (["active", "paused", "resuming"].includes(status)) {
       running.set(id, transfer);
+      takeKeys();
       showBar(transfer, transfer.sentBytes);
     } else if (hasEnded(status)) {
       running.delete(id);
