@@ -24,6 +24,16 @@ describe.concurrent("the command", () => {
     expect(run.events).toMatchObject([{ event: "error" }]);
   });
 
+  test.for([
+    ["not UTF-8", Buffer.from("Café", "latin1"), /not UTF-8/],
+    ["too long", "x".repeat(5 * MIB), /too long/],
+  ])("refuses piped text that is %s", async ([, input, cause], { lab }) => {
+    const run = lab.device("Study desktop").send("Kitchen laptop", ["--text", "-"], { input });
+
+    expect(await run.exited).not.toBe(0);
+    expect(run.stderr).toMatch(cause);
+  });
+
   test("exits with 4 when the receiver has quit", async ({ lab }) => {
     const receiving = await lab.device("Kitchen laptop").receive();
     expect(await receiving.kill("SIGINT")).toBe(0);

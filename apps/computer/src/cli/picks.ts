@@ -1,7 +1,8 @@
 import { realpath, stat } from "node:fs/promises";
 import { basename, resolve } from "node:path";
-import { text as readAll } from "node:stream/consumers";
 import type { DraftSummary, DraftsApi, FilePick, Pick } from "@dfs/core/api/drafts";
+import { Failure } from "@dfs/core/failure";
+import { LIMITS } from "@dfs/core/limits";
 import { FAILURE_WORDING, SKIP_WORDING } from "@dfs/view/wording";
 import { CommandError, EXIT } from "./exit";
 import type { Output } from "./output";
@@ -9,8 +10,24 @@ import type { Output } from "./output";
 /** Checks what the user named. A link is followed, and keeps the name that was typed. */
 export async function toPicks(paths: string[], text?: string): Promise<Pick[]> {
   const picks: Pick[] = await Promise.all(paths.map(toFilePick));
-  const message = text === "-" ? await readAll(process.stdin) : text;
+  const message = text === "-" ? await readStandardInput() : text;
   return message ? [...picks, { text: message }] : picks;
+}
+
+async function readStandardInput(): Promise<string> {
+  const parts: Buffer[] = [];
+  let size = 0;
+  for await (const part of process.stdin) {
+    size += part.length;
+    if (size > LIMITS.textBytes) throw new Failure("text-too-long");
+    parts.push(part);
+  }
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(Buffer.concat(parts));
+  } catch {
+    const hint = "Send it as a file, which keeps every byte.";
+    throw new CommandError(EXIT.usage, "Standard input is not UTF-8 text.", hint);
+  }
 }
 
 async function toFilePick(path: string): Promise<FilePick> {
