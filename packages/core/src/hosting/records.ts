@@ -64,6 +64,15 @@ export async function giveUpAll(context: EngineContext, scope: string, reason: F
   for (const row of rowsIn(context, scope)) await giveUp(context, row, reason);
 }
 
+/** Marks what a crash cut short, and only the other side can take up again. */
+export async function failOrphans(context: EngineContext, scope: string): Promise<void> {
+  const { ledger } = context;
+  for (const row of ledger.orphans().filter(({ offerId }) => offerId.startsWith(scope))) {
+    const ending = { type: "end", status: "failed", code: "connection-lost" } as const;
+    await endRecord(context, ledger.claim(row.id), ending);
+  }
+}
+
 /** Equal for the same unchanged files, so that a repeated command drops nothing twice. */
 export async function selectionOf({ platform }: EngineContext, draft: TakenDraft): Promise<string> {
   const digest = await digestOfItems(platform, draft.items);

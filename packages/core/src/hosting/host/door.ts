@@ -8,7 +8,9 @@ import { Inflow } from "../http/inflow";
 import { Site } from "../http/site";
 import { ROOM_LIMITS } from "../limits";
 
-export interface DoorParts {
+const TLS_HANDSHAKE = 0x16;
+
+interface DoorParts {
   sockets: Sockets;
   page: GuestPage;
   endpoint(): Endpoint;
@@ -94,9 +96,7 @@ export class Door {
         if (!isSorted && bytes.length > 0) {
           isSorted = true;
           stopTimer();
-          // A channel's first byte is 0, which starts no HTTP request.
-          if (bytes[0] === 0) this.knock(socket, socket);
-          else this.site.serve(socket);
+          this.sort(socket, bytes[0]);
         }
         // Moved to the back, so that the one closed to make room is the longest unused.
         if (this.spare.delete(socket)) this.spare.add(socket);
@@ -108,6 +108,14 @@ export class Door {
       },
     });
     if (this.sockets.size > ROOM_LIMITS.connections) closeOldest(this.spare);
+  }
+
+  /** A channel's first byte is 0, which starts no HTTP request. */
+  private sort(socket: Socket, firstByte: number | undefined): void {
+    if (firstByte === 0) this.knock(socket, socket);
+    // A browser that tries HTTPS first falls back to HTTP only once that has failed.
+    else if (firstByte === TLS_HANDSHAKE) socket.close();
+    else this.site.serve(socket);
   }
 
   private knock(socket: Socket, carrier: Socket): void {

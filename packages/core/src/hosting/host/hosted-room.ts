@@ -9,7 +9,7 @@ import type { Room, RoomDrop, RoomEvent, RoomItem } from "../api";
 import { Batch } from "../batch";
 import { formatRoomLink } from "../link";
 import { found, type OpenRoom } from "../open-room";
-import { giveUpAll, scopeOf } from "../records";
+import { failOrphans, giveUpAll, scopeOf } from "../records";
 import { fromRuns, toRuns } from "../runs";
 import type { JoinRequest } from "./admission";
 import { Downloads } from "./downloads";
@@ -79,6 +79,7 @@ export class HostedRoom implements OpenRoom {
 
   async restore(): Promise<void> {
     await this.uploads.restore();
+    await failOrphans(this.context, scopeOf("host", this.id));
     this.lifetime.check();
   }
 

@@ -3,6 +3,7 @@ import type { Nearby } from "../../api/devices";
 import { cleanName } from "../../channel/identity";
 import type { EngineContext } from "../../engine-context";
 import { Failure } from "../../failure";
+import { formatAddress, parseAddress } from "../../nearby/address";
 import type { Socket } from "../../ports/sockets";
 import { inTransaction } from "../../storage/database";
 import { toUtf8 } from "../../util/bytes";
@@ -24,6 +25,8 @@ export class Joining {
   private readonly rooms = new Map<string, JoinedRoom>();
   /** Clients that are not let in yet, and how that will turn out, by room or typed address. */
   private readonly knocking = new Map<string, Promise<JoinedRoom>>();
+  /** The addresses of the devices nearby, by fingerprint. */
+  private announced = new Map<string, string>();
   private readonly clients = new Set<RoomClient>();
 
   constructor(
@@ -47,7 +50,7 @@ export class Joining {
 
   async join(text: string, options: JoinOptions): Promise<JoinedRoom> {
     const link = parseRoomLink(text);
-    const key = link.ticket?.roomId ?? `${link.address.host}:${link.address.port}`;
+    const key = link.ticket?.roomId ?? formatAddress(link.address);
     const joining =
       this.knocking.get(key) ?? this.enter(link, options).finally(() => this.knocking.delete(key));
     this.knocking.set(key, joining);
@@ -56,13 +59,15 @@ export class Joining {
 
   /** A host whose address has changed is found again by its announcement. */
   follow({ devices }: Nearby): void {
+    const earlier = this.announced;
+    this.announced = new Map();
+    for (const { fingerprint, online, address } of devices) {
+      if (online && address) this.announced.set(fingerprint, parseAddress(address).host);
+    }
     for (const room of this.list()) {
-      const { row } = room.store;
-      const device = devices.find(({ fingerprint }) => fingerprint === row.hostFingerprint);
-      const host = device?.online ? device.address?.replace(/:\d+$/, "") : undefined;
-      if (!host || room.view().status === "open") continue;
-      row.host = host;
-      void room.reconnect();
+      const { hostFingerprint } = room.store.row;
+      const host = this.announced.get(hostFingerprint);
+      if (host && host !== earlier.get(hostFingerprint)) void room.reconnect();
     }
   }
 
@@ -153,13 +158,12 @@ export class Joining {
 
   private connect({ row }: JoinedStore, ticket: Ticket | null): RoomClient {
     const { context } = this;
-    const { crypto, clock, sockets, kind } = context.platform;
+    const { crypto, clock, kind } = context.platform;
     const privateKey = crypto.hmacSha256(
       context.self.keys.privateKey,
       toUtf8(`dfs member ${row.keySalt}`),
     );
-    const dial = (): Promise<Socket> =>
-      sockets.connect({ host: row.host, port: row.port }, DIAL_MS);
+    const dial = () => this.dial(row);
     const client = createRoomClient(
       { dial, crypto, clock, suite: "AESGCM", privateKey, name: row.name, platform: kind, ticket },
       context,
@@ -167,6 +171,20 @@ export class Joining {
     this.clients.add(client);
     client.subscribe(() => client.state().status === "ended" && this.clients.delete(client));
     return client;
+  }
+
+  private async dial(row: JoinedRow): Promise<Socket> {
+    const connect = (host: string) =>
+      this.context.platform.sockets.connect({ host, port: row.port }, DIAL_MS);
+    try {
+      return await connect(row.host);
+    } catch (error) {
+      const host = this.announced.get(row.hostFingerprint);
+      if (!host || host === row.host) throw error;
+      const socket = await connect(host);
+      row.host = host;
+      return socket;
+    }
   }
 
   private adopt(store: JoinedStore, client: RoomClient): JoinedRoom {

@@ -1,0 +1,142 @@
+import { expect, test } from "vitest";
+import { openRoom } from "../testing/room-scene";
+import { bytesOf, hashesIn, MIB, sha256 } from "../testing/scene";
+
+const SIZE = 40 * MIB;
+const FILM = bytesOf(SIZE);
+const ARRIVED = { "first.txt": sha256("whole"), "film.mp4": sha256(FILM) };
+
+/** A sender, a host and a reader, halfway through a film. */
+async function halfway() {
+  const scene = await openRoom();
+  const { world, clock, host } = scene;
+  const sender = await world.member("Blue phone", host.link);
+  const reader = await world.member("Red phone", host.link, { autoSave: true });
+  world.network.bytesPerMs = 5000;
+  sender.device.disk.put("/first.txt", "whole");
+  sender.device.disk.put("/film.mp4", FILM);
+  const id = await sender.drop("/first.txt", "/film.mp4");
+  await clock.until(() => reader.drops.get(id)?.savedBytes > SIZE / 2);
+  return { ...scene, sender, reader, id };
+}
+
+async function expectResumed({ world, host, sender, reader, id }) {
+  await reader.sees(id, { saveStatus: "saved" }, 120_000);
+  for (const { device } of [host, sender, reader]) {
+    expect(await device.ended()).toMatchObject({ status: "completed" });
+    expect(device.transfers).toHaveLength(1);
+  }
+  for (const { device } of [host, reader]) expect(hashesIn(device)).toEqual(ARRIVED);
+  expect(host.room.members).toHaveLength(3);
+  expect(world.network.bytesCarried).toBeLessThan(2 * SIZE * 1.2);
+}
+
+test.each(["host", "sender", "reader"])("it resumes after the %s is killed", async (who) => {
+  const scene = await halfway();
+  const { link } = scene.host;
+  scene[who].device.kill();
+  await scene.clock.advance(5000);
+  await scene[who].boot();
+  await expectResumed(scene);
+  expect(scene.host.link).toBe(link);
+});
+
+test.each(["host", "sender", "reader"])("it resumes after the %s's app restarts", async (who) => {
+  const scene = await halfway();
+  await scene[who].halt();
+  await scene[who].boot();
+  await expectResumed(scene);
+});
+
+test("members reconnect by themselves after the host's Wi-Fi is off for 20 s", async () => {
+  const scene = await halfway();
+  scene.host.device.station.isUp = false;
+  await scene.clock.advance(20_000);
+  expect(scene.reader.room.status).toBe("reconnecting");
+  expect(scene.reader.device.transfers[0].status).toBe("resuming");
+  scene.host.device.station.isUp = true;
+  await expectResumed(scene);
+});
+
+test("an abandoned upload is marked and never saved as whole, and goes on when its sender returns", async () => {
+  const scene = await halfway();
+  const { host, sender, reader, id } = scene;
+  sender.device.kill();
+  await reader.sees(id, { status: "abandoned", saveStatus: "failed", errorCode: "abandoned" });
+  expect(reader.drops.get(id).unavailable).toEqual([1]);
+  for (const { device } of [host, reader]) {
+    expect(await device.ended()).toMatchObject({ status: "failed", errorCode: "abandoned" });
+    expect(device.disk.node("/inbox/first.txt")).toBeDefined();
+    expect(device.disk.node("/inbox/film.mp4")).toBeUndefined();
+  }
+  await sender.boot();
+  await expectResumed(scene);
+});
+
+test("a cancelled upload is marked at once, and leaves no part behind when the room closes", async () => {
+  const { clock, host, sender, reader, id, roomId } = await halfway();
+  await sender.device.api.transfers.cancel(sender.device.transfers[0].id);
+  await reader.sees(id, { status: "abandoned" }, 3000);
+  await clock.run(host.api.close(roomId));
+  await clock.until(() => reader.room.status === "ended");
+  for (const { device } of [host, reader]) {
+    expect(Object.keys(hashesIn(device))).toEqual(["first.txt"]);
+  }
+});
+
+test("after five minutes without the host a member stops, and one Retry finishes", async () => {
+  const scene = await halfway();
+  const { clock, host, sender, reader, roomId } = scene;
+  host.device.kill();
+  await clock.until(() => reader.room.status === "lost" && sender.room.status === "lost", 400_000);
+  expect(await reader.device.ended()).toMatchObject({ errorCode: "unreachable", canRetry: true });
+  await host.boot();
+  await reader.api.reconnect(roomId);
+  await sender.device.api.transfers.retry(sender.device.transfers[0].id);
+  await expectResumed(scene);
+});
+
+test("closing tells everyone, also a member who was offline, and leaves no unfinished file", async () => {
+  const { clock, host, sender, reader, roomId } = await halfway();
+  expect(host.room.members.map(({ busy }) => busy)).toEqual([false, true, true]);
+  reader.device.kill();
+  await clock.advance(500);
+  await clock.run(host.api.close(roomId));
+  await reader.boot();
+  for (const party of [host, sender, reader]) {
+    await clock.until(() => party.room.status === "ended");
+    expect(party.room.errorCode).toBe("room-closed");
+    expect(await party.device.ended()).toMatchObject({ status: "cancelled" });
+    expect(await party.api.list()).toEqual([]);
+  }
+  for (const { device } of [host, reader]) {
+    expect(Object.keys(hashesIn(device))).toEqual(["first.txt"]);
+  }
+});
+
+test("a member finds a host whose address has changed", async () => {
+  const { world, clock, host } = await openRoom();
+  await host.halt();
+  await host.boot(true);
+  const blue = await (await world.addParty("Blue phone").boot(true)).join(host.link);
+  world.network.readdress(host.device.station);
+  await clock.until(() => host.link.includes(host.device.station.host));
+  host.device.disk.put("/a.txt", "new");
+  await blue.sees(await host.drop("/a.txt"));
+});
+
+test("a host whose listener the system closed listens again on its port", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  const { link } = host;
+  host.device.station.listeners.clear();
+  await clock.run(host.api.reconnect(roomId));
+  expect((await world.member("Blue phone", link)).room.status).toBe("open");
+});
+
+test("a room left open for a day does not come back", async () => {
+  const { clock, host } = await openRoom();
+  await host.halt();
+  await clock.advance(25 * 60 * 60_000);
+  await host.boot();
+  expect(await host.api.list()).toEqual([]);
+});
