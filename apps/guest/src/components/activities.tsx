@@ -17,8 +17,7 @@ const TONES: Record<Phase, Tone> = {
   failed: "danger",
 };
 
-const KEEP_NOTE =
-  "The browser may call this download insecure, as this page has a local address. It came encrypted: choose Keep.";
+const KEEP_NOTE = "If the browser calls this download insecure, choose Keep. It came encrypted.";
 
 /** The running and just finished sends and saves. */
 export function Activities() {
@@ -48,6 +47,7 @@ function ActivityCard({ activity }: { activity: Activity }) {
     ...(!failure && fileName && asksToKeep(fileName) ? [KEEP_NOTE] : []),
   ];
   const again = isSaved || (failure && !room.hasEnded.value) ? activity.again : null;
+  const againButton = again && <Button onClick={again}>{isSaved ? "Save again" : "Retry"}</Button>;
   return (
     <li class="activity" data-phase={phase}>
       <div class="row">
@@ -60,7 +60,7 @@ function ActivityCard({ activity }: { activity: Activity }) {
             {phase === "done" && (isSaved ? "In your downloads" : "Sent")}
           </p>
         </div>
-        {again && <Button onClick={again}>{isSaved ? "Save again" : "Retry"}</Button>}
+        {notes.length === 0 && againButton}
         <Button
           look="quiet"
           icon={X}
@@ -69,11 +69,12 @@ function ActivityCard({ activity }: { activity: Activity }) {
         />
       </div>
       {isRunning && <Bar activity={activity} />}
-      {notes.map((note) => (
-        <p key={note} class="meta">
-          {note}
-        </p>
-      ))}
+      {notes.length > 0 && (
+        <div class="row">
+          <p class="meta grow">{notes.join(" ")}</p>
+          {againButton}
+        </div>
+      )}
     </li>
   );
 }

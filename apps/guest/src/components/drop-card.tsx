@@ -30,7 +30,10 @@ export function DropCard({ drop: source }: { drop: Signal<Drop> }) {
         <Avatar id={drop.senderId} name={sender} />
         <div class="grow">
           <h3 class="name clip">{isMine ? "You" : sender}</h3>
-          <p class="meta">{`${contents} · ${timeOfDay.format(drop.createdAt)}`}</p>
+          <p class="meta one-line">
+            <span class="clip">{contents}</span>
+            <span>{`\u00a0· ${timeOfDay.format(drop.createdAt)}`}</span>
+          </p>
         </div>
         {isMine ? (
           <Button
@@ -81,6 +84,8 @@ function Preview({ source }: { source: Signal<Drop> }) {
   const rows = items.filter((item) => !isPicture(item) && !item.isClip).slice(0, MAX_ROWS);
   const count = drop.itemCount - drop.unavailable.length;
   const isFolder = first?.path.includes("/");
+  const hidden = count - pictures.length - rows.length;
+  const isAlbum = !isFolder && rows.length === 0 && pictures.length > 0;
   const showAll = () => {
     sheet.value = { kind: "items", drop: source };
   };
@@ -96,6 +101,7 @@ function Preview({ source }: { source: Signal<Drop> }) {
           {pictures.map((item) => (
             <Picture key={item.index} drop={drop} item={item} />
           ))}
+          {isAlbum && hidden > 0 && <span class="rest">+{hidden}</span>}
         </button>
       )}
       {!isFolder && rows.length > 0 && (
@@ -105,7 +111,7 @@ function Preview({ source }: { source: Signal<Drop> }) {
           ))}
         </ul>
       )}
-      {(isFolder || count > pictures.length + rows.length) && (
+      {(isFolder || (hidden > 0 && !isAlbum)) && (
         <button type="button" class="more" onClick={showAll}>
           {isFolder && <Folder size={18} />}
           <span class="grow clip">

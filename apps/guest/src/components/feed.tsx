@@ -60,7 +60,12 @@ function Toolbar() {
           aria-checked={saves.autoSaveAfter.value !== null}
           onChange={(event) => saves.setAutoSave(event.currentTarget.checked)}
         />
-        Save new items automatically
+        <span>
+          Save new items automatically
+          {saves.autoSaveAfter.value !== null && (
+            <span class="meta hint">Allow multiple downloads if asked</span>
+          )}
+        </span>
       </label>
       <Button
         look="filled"

@@ -4,6 +4,7 @@ import type { Tone } from "@dfs/view/tokens";
 import { FAILURE_WORDING } from "@dfs/view/wording";
 import { DoorClosed, type LucideIcon, ShieldCheck, TriangleAlert, Wifi } from "lucide-preact";
 import type { ComponentChildren } from "preact";
+import { startOver } from "../stores/session";
 import { useStores } from "../stores/stores";
 import { IconTile } from "./ui/badge";
 import { Button } from "./ui/button";
@@ -71,8 +72,13 @@ export function Unreachable() {
       <Button look="filled" onClick={() => client.reconnect()}>
         Try again
       </Button>
+      <AskHost />
     </Gate>
   );
+}
+
+function AskHost() {
+  return <Button onClick={startOver}>Ask the host to let me in</Button>;
 }
 
 const FAREWELLS: (FailureCode | null)[] = [null, "room-closed", "removed"];
@@ -91,9 +97,7 @@ export function Ended(props: { code: FailureCode | null; children?: ComponentChi
       title={title}
       hint={code === "wrong-device" ? FAILURE_WORDING["bad-key"].next : next}
     >
-      {isLinkDead && (
-        <Button onClick={() => location.assign("/")}>Ask the host to let me in</Button>
-      )}
+      {isLinkDead && <AskHost />}
       {!isLinkDead && !isFarewell && (
         <Button look="filled" onClick={() => location.reload()}>
           Try again

@@ -5,7 +5,7 @@ import { Button } from "./ui/button";
 
 export function Header() {
   const { room, sheet } = useStores();
-  const { status, members } = room.state.value;
+  const { status, errorCode, members } = room.state.value;
   const host = room.host.value?.name ?? "the host";
   const online = members.filter((member) => member.online).length;
   return (
@@ -47,8 +47,16 @@ export function Header() {
         {status !== "open" && (
           <div class="banner tone-warning">
             <p class="grow">
-              <strong>{status === "lost" ? "The connection was lost." : "Reconnecting…"}</strong>{" "}
-              Stay on the same Wi-Fi as {host}. Transfers go on where they stopped.
+              {errorCode === "replaced" ? (
+                <strong>This page is open in another tab.</strong>
+              ) : (
+                <>
+                  <strong>
+                    {status === "lost" ? "The connection was lost." : "Reconnecting…"}
+                  </strong>{" "}
+                  Stay on the host’s Wi-Fi. Transfers go on where they stopped.
+                </>
+              )}
             </p>
             {status === "lost" && <Button onClick={() => room.client.reconnect()}>Retry</Button>}
           </div>

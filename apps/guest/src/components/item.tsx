@@ -124,14 +124,15 @@ function ItemAction({ drop, item }: ItemProps) {
 }
 
 /** For one item, or without `item` for its whole drop. Once saved, it saves again. */
-export function SaveButton({ drop, item }: { drop: Drop; item?: FeedItem }) {
+export function SaveButton(props: { drop: Drop; item?: FeedItem; isMain?: boolean }) {
+  const { drop, item, isMain } = props;
   const { saves } = useStores();
   const state = saves.stateOf(drop, item?.index);
   const name = safeText(item ? baseName(item.path) : drop.title);
-  const word = SAVE_WORDS[state];
+  const word = isMain && state === "unsaved" ? "Save all" : SAVE_WORDS[state];
   return (
     <Button
-      look={item || state !== "unsaved" ? "quiet" : "outlined"}
+      look={item || state !== "unsaved" ? "quiet" : isMain ? "filled" : "outlined"}
       icon={state === "saved" ? Check : Download}
       label={state === "saved" ? `Saved ${name}, save again` : `${word} ${name}`}
       disabled={state === "saving"}

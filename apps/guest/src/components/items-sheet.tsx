@@ -34,7 +34,7 @@ export function ItemsSheet({ source, onClose }: { source: Signal<Drop>; onClose(
       footer={
         <>
           <Activities />
-          {canSave && <SaveButton drop={drop} />}
+          {canSave && <SaveButton drop={drop} isMain />}
         </>
       }
     >

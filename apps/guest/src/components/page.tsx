@@ -12,15 +12,16 @@ import { Sources } from "./sources";
 export function Page() {
   const { status, errorCode, code, mode } = useStores().room.state.value;
   if (status === "ended") {
+    // The host may have opened another room since this tab's link or session was made.
     return (
-      <Ended code={errorCode}>
+      <Ended code={errorCode === "room-closed" && !mode ? "bad-key" : errorCode}>
         <Activities />
       </Ended>
     );
   }
   if (mode) return JOINED;
   if (code) return <Verify {...code} />;
-  return status === "lost" ? <Unreachable /> : <Connecting />;
+  return status === "lost" || status === "reconnecting" ? <Unreachable /> : <Connecting />;
 }
 
 /** One element for good, so that a change of state does not redraw the feed. */

@@ -68,20 +68,27 @@ export class TabSession {
   /** False where storage is off or full. The page then works on, but a reload starts afresh. */
   update(changes: Partial<Session>): boolean {
     Object.assign(this.data, changes);
-    return !this.isForgotten && this.store(JSON.stringify(this.data));
+    return !this.isForgotten && store(JSON.stringify(this.data));
   }
 
   forget(): void {
     this.isForgotten = true;
-    this.store("");
+    store("");
   }
+}
 
-  private store(text: string): boolean {
-    try {
-      sessionStorage.setItem(STORAGE_KEY, text);
-      return true;
-    } catch {
-      return false;
-    }
+/** Loads the page as if its address had been typed, which leads to the six-digit code. */
+export function startOver(): void {
+  store("");
+  history.replaceState(null, "", "/");
+  location.reload();
+}
+
+function store(text: string): boolean {
+  try {
+    sessionStorage.setItem(STORAGE_KEY, text);
+    return true;
+  } catch {
+    return false;
   }
 }

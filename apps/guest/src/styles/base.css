@@ -90,6 +90,16 @@ button:disabled {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+/* What does not fit wraps out of sight, whole. */
+.one-line {
+  display: flex;
+  flex-wrap: wrap;
+  height: 1.4em;
+  overflow: hidden;
+}
+.hint {
+  display: block;
+}
 .grow {
   flex: 1;
   min-width: 0;

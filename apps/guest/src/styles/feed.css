@@ -125,12 +125,22 @@
 }
 
 .mosaic {
+  position: relative;
   display: grid;
   grid-template-columns: repeat(var(--columns, 3), minmax(0, 1fr));
   gap: 3px;
   max-width: calc(var(--columns, 3) * 180px);
   overflow: hidden;
   border-radius: 10px;
+}
+.rest {
+  position: absolute;
+  inset: auto 6px 6px auto;
+  padding: 2px 10px;
+  border-radius: 99px;
+  background: rgb(0 0 0 / 70%);
+  color: white;
+  font-weight: 600;
 }
 .of-1 {
   --columns: 1;
@@ -195,6 +205,13 @@
   .toolbar .switch {
     order: 0;
     width: auto;
+  }
+  .of-5 {
+    --columns: 5;
+  }
+  .of-5 > :first-child {
+    grid-area: auto;
+    aspect-ratio: 1;
   }
   .of-6 {
     --columns: 6;

@@ -118,7 +118,7 @@
   align-items: center;
   gap: 12px;
   width: min(100%, 420px);
-  padding: 32px 20px 24px;
+  padding: 32px 16px 20px;
   border: 1px solid var(--color-border);
   border-radius: 16px;
   background: var(--color-card);

@@ -15,7 +15,7 @@ export function IconTile(props: { icon: LucideIcon; tone: Tone; isLarge?: boolea
   );
 }
 
-const AVATAR_TONES: Tone[] = ["accent", "info", "warning", "success", "danger"];
+const AVATAR_TONES: Tone[] = ["accent", "info", "warning", "success"];
 
 /** A member keeps their colour through a change of name. */
 export function Avatar({ id, name }: { id: string; name: string }) {
