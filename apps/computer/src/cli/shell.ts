@@ -1,5 +1,7 @@
 import type { Engine } from "@dfs/core/engine";
+import { toFailure } from "@dfs/core/failure";
 import type { Platform } from "@dfs/core/ports/platform";
+import { CommandError, EXIT } from "./exit";
 import type { Input } from "./input";
 import type { Output } from "./output";
 
@@ -44,6 +46,10 @@ export async function withPlatform<Result>(
     data: options.data,
     inbox: options.out,
     bind: options.bind,
+  }).catch((error) => {
+    if (toFailure(error).code !== "bad-address") throw error;
+    const hint = "Give --bind one of its own addresses, or leave it out to use all of them.";
+    throw new CommandError(EXIT.usage, `${options.bind} is not an address of this computer.`, hint);
   });
   try {
     return await run(platform);
