@@ -2,7 +2,7 @@ import { join, resolve } from "node:path";
 import { CommandError, EXIT } from "@dfs/computer/cli/exit";
 import { runCli } from "@dfs/computer/cli/run-cli";
 import { switchOn } from "./boot";
-import { watchHolds } from "./holds";
+import { reportHolds } from "./holds";
 
 const { DFS_RIG_OS, DFS_RIG_SOCKETS, DFS_RIG_HOLDS } = process.env;
 
@@ -20,7 +20,7 @@ process.exit(
     if (inbox) platform.folders.inbox = resolve(inbox);
     if (DFS_RIG_SOCKETS === "stock")
       platform.sockets = (await import("./stock-sockets")).stockSockets;
-    const reportHolds = DFS_RIG_HOLDS ? watchHolds() : null;
-    return { ...platform, close: async () => reportHolds?.() };
+    if (DFS_RIG_HOLDS) await reportHolds();
+    return { ...platform, close: async () => {} };
   }),
 );

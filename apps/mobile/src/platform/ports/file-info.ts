@@ -1,7 +1,7 @@
 import { Failure, toFailure } from "@dfs/core/failure";
 import type { FileInfo, FolderEntry } from "@dfs/core/ports/files";
-import { clock } from "./clock";
 import type { NativeFile, NativeFolder } from "./native-files";
+import { inSlice } from "./time-slice";
 import { fileAt, folderAt } from "./uris";
 
 /** Stands for the date of a file whose provider has none. It must not differ between two looks. */
@@ -10,8 +10,6 @@ const FOLDER: FileInfo = { kind: "folder", size: 0, modifiedAt: STARTED_AT };
 const OTHER: FileInfo = { ...FOLDER, kind: "other" };
 /** Uris whose last part is the path. Other providers use ids such as `1234`. */
 const ENDS_IN_PATH = /^(file:|content:\/\/com\.android\.externalstorage\.documents\/)/;
-/** Each look at a file is a blocking call, and for a picked folder one into another process. */
-const BREATHE_AFTER_MS = 8;
 
 export function describeFile(file: NativeFile): FileInfo {
   return { kind: "file", size: file.size, modifiedAt: file.modificationTime || STARTED_AT };
@@ -21,6 +19,11 @@ export function describe(uri: string): FileInfo | null {
   const file = fileAt(uri);
   if (file.exists) return describeFile(file);
   return folderAt(uri).exists ? FOLDER : null;
+}
+
+function describeEntry(uri: string): FileInfo {
+  const file = fileAt(uri);
+  return file.exists ? describeFile(file) : OTHER;
 }
 
 function namesOf(folder: NativeFolder, uris: string[]): string[] {
@@ -50,14 +53,8 @@ export async function listFolder(uri: string): Promise<FolderEntry[]> {
       records.map((record) => record.uri),
     );
     const entries: FolderEntry[] = [];
-    let breathedAt = 0;
     for (const [at, record] of records.entries()) {
-      if (clock.now() - breathedAt > BREATHE_AFTER_MS) {
-        await clock.breathe();
-        breathedAt = clock.now();
-      }
-      const file = record.isDirectory ? null : fileAt(record.uri);
-      const info = !file ? FOLDER : file.exists ? describeFile(file) : OTHER;
+      const info = record.isDirectory ? FOLDER : await inSlice(() => describeEntry(record.uri));
       entries.push({ ...info, name: names[at] ?? "", uri: record.uri });
     }
     return entries;

@@ -3,6 +3,7 @@ import type { FileReader } from "@dfs/core/ports/files";
 import type { FileHandle } from "expo-file-system";
 import { describeFile } from "./file-info";
 import type { NativeFile } from "./native-files";
+import { inSlice } from "./time-slice";
 import { fileAt, removeIfThere } from "./uris";
 import { copyToCache } from "./working-copies";
 
@@ -49,7 +50,7 @@ async function open(uri: string): Promise<FileReader> {
 }
 
 export function openReader(uri: string): Promise<FileReader> {
-  return open(uri).catch((error: unknown) => {
+  return inSlice(() => open(uri)).catch((error: unknown) => {
     throw toFailure(error, "source-unreadable");
   });
 }

@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { describe, listFolder } from "./file-info";
 import { openReader } from "./file-reader";
 import { fileSystem } from "./native-files";
+import { inSlice } from "./time-slice";
 import {
   APP_FOLDERS,
   createFolders,
@@ -76,20 +77,17 @@ function openWriter(uri: string): FileWriter {
 
 export const files: Files = {
   join: joinUri,
-  async stat(uri) {
-    try {
-      return describe(uri);
-    } catch (error) {
+  stat: (uri) =>
+    inSlice(() => describe(uri)).catch((error: unknown) => {
       throw toFailure(error, "source-unreadable");
-    }
-  },
+    }),
   list: listFolder,
   openReader,
-  openWriter: (uri) => change(uri, () => openWriter(uri)),
-  makeFolder: (uri) => claim(uri, () => folderAt(uri).create()),
+  openWriter: (uri) => change(uri, () => inSlice(() => openWriter(uri))),
+  makeFolder: (uri) => inSlice(() => claim(uri, () => folderAt(uri).create())),
   ensureFolder: (uri) => change(uri, () => createFolders(uri)),
   move: (from, to) => claim(to, () => fileAt(from).move(fileAt(to))),
-  remove: (uri) => change(uri, () => removeIfThere(uri)),
+  remove: (uri) => change(uri, () => inSlice(() => removeIfThere(uri))),
   removeIfEmpty: (uri) =>
     change(uri, async () => {
       // Deleting is recursive, so nothing may be on its way in.

@@ -3,26 +3,48 @@ import type { Socket, SocketReader } from "@dfs/core/ports/sockets";
 import { concatBytes } from "@dfs/core/util/bytes";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import { tcp, tcpHandlers } from "./native-tcp";
+import { mustWait } from "./time-slice";
+
+/** Native code reads as fast as the peer sends, however far JavaScript is behind. */
+const MAX_UNREAD_EVENTS = 256;
 
 /** Takes over a native id that has just connected or been accepted. */
 export function adoptSocket(id: number, remoteHost: string): Socket {
   /** Both platforms finish writes in order. */
   const writes: { resolve(): void; reject(failure: Failure): void }[] = [];
-  const unread: Uint8Array[] = [];
+  /** Base64, as it came. */
+  const unread: string[] = [];
   let reader: SocketReader | null = null;
   let state: "open" | "closed" | "reported" = "open";
-  let paused = false;
+  let isWaiting = false;
+  let wantsPause = false;
+  let isPaused = false;
 
   function deliver() {
-    while (reader) {
-      const bytes = unread.shift();
-      if (!bytes) break;
-      reader.onData(bytes);
+    while (reader && unread.length > 0 && !isWaiting) {
+      const wait = mustWait();
+      if (wait) void deliverAfter(wait);
+      else reader.onData(toByteArray(unread.shift() ?? ""));
     }
-    if (reader && state === "closed") {
+    setPaused(wantsPause || unread.length > MAX_UNREAD_EVENTS);
+    if (reader && unread.length === 0 && state === "closed") {
       state = "reported";
       reader.onClose();
     }
+  }
+
+  async function deliverAfter(wait: Promise<void>) {
+    isWaiting = true;
+    await wait;
+    isWaiting = false;
+    deliver();
+  }
+
+  function setPaused(paused: boolean) {
+    if (state !== "open" || isPaused === paused) return;
+    isPaused = paused;
+    if (paused) tcp.pause(id);
+    else tcp.resume(id);
   }
 
   function forget() {
@@ -33,14 +55,7 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
     queueMicrotask(deliver);
   }
 
-  function setPaused(wanted: boolean) {
-    if (state !== "open" || paused === wanted) return;
-    paused = wanted;
-    if (paused) tcp.pause(id);
-    else tcp.resume(id);
-  }
-
-  function close() {
+  function destroy() {
     if (state !== "open") return;
     // Android's reading thread would otherwise wait forever.
     setPaused(false);
@@ -50,12 +65,12 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
 
   tcpHandlers.set(id, {
     data({ data }) {
-      unread.push(toByteArray(data));
+      unread.push(data);
       deliver();
     },
-    written: ({ err }) => (err ? close() : writes.shift()?.resolve()),
-    end: close,
-    error: close,
+    written: ({ err }) => (err ? destroy() : writes.shift()?.resolve()),
+    end: destroy,
+    error: destroy,
     close: forget,
   });
   tcp.setNoDelay(id, true);
@@ -75,8 +90,17 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
         writes.push({ resolve, reject });
         tcp.write(id, fromByteArray(bytes), 0);
       }),
-    pause: () => setPaused(true),
-    resume: () => setPaused(false),
-    close,
+    pause() {
+      wantsPause = true;
+      setPaused(true);
+    },
+    resume() {
+      wantsPause = false;
+      setPaused(unread.length > MAX_UNREAD_EVENTS);
+    },
+    close() {
+      unread.length = 0;
+      destroy();
+    },
   };
 }
