@@ -8,6 +8,22 @@ const ENTRY = "apps/computer/src/cli/main.ts";
 const ANCHOR = pathToFileURL(join(ROOT, "apps/computer/src/platform/installation.ts")).href;
 
 /**
+ * Importing a built-in module loads all of its lazy parts. Requiring it does not.
+ * @type {import("esbuild").Plugin}
+ */
+const requireBuiltIns = {
+  name: "require-built-ins",
+  setup(bundler) {
+    bundler.onResolve({ filter: /^node:/ }, ({ path, kind }) =>
+      kind === "import-statement" ? { path, namespace: "built-in" } : undefined,
+    );
+    bundler.onLoad({ filter: /./, namespace: "built-in" }, ({ path }) => ({
+      contents: `module.exports = require("${path}");`,
+    }));
+  },
+};
+
+/**
  * Files are named after their content, so processes that build at once write the same ones.
  * @param {string} folder
  * @returns {Promise<import("./build-cache.js").Built>}
@@ -27,6 +43,7 @@ export async function bundleCommand(folder) {
     banner: {
       js: `import{createRequire as __createRequire}from"node:module";const require=__createRequire(${JSON.stringify(ANCHOR)});`,
     },
+    plugins: [requireBuiltIns],
     platform: "node",
     target: "node20",
     format: "esm",
@@ -47,7 +64,9 @@ export async function bundleCommand(folder) {
   const [main] = Object.entries(metafile.outputs).find(([, it]) => it.entryPoint === ENTRY) ?? [];
   if (!main) throw new Error(`${ENTRY} was not bundled`);
   // Libraries change only with the manifests, which the cache checks anyway.
-  const sources = Object.keys(metafile.inputs).filter((file) => !file.includes("node_modules/"));
+  const sources = Object.keys(metafile.inputs).filter(
+    (file) => !/node_modules\/|^built-in:/.test(file),
+  );
   return {
     output: resolve(ROOT, main),
     inputs: [fileURLToPath(import.meta.url), ...sources.map((file) => resolve(ROOT, file))],

@@ -7,8 +7,8 @@ import { exportWindow } from "./window-export.js";
 const packages = ["packages", "apps"].flatMap((parent) =>
   readdirSync(join(ROOT, parent)).map((name) => `${parent}/${name}`),
 );
-const typed = [...packages, "packages/core/src/testing", "tests"].filter((folder) =>
-  existsSync(join(ROOT, folder, "tsconfig.json")),
+const typed = [...packages, "packages/core/src/testing", "apps/mobile/rig", "tests"].filter(
+  (folder) => existsSync(join(ROOT, folder, "tsconfig.json")),
 );
 const vitest = (/** @type {string} */ project) => run(["vitest", "run", "--project", project]);
 

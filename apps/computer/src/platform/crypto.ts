@@ -13,7 +13,11 @@ let largeBytes = 0;
 
 export function createNodeCrypto(): AppCrypto {
   const inline = createNodeStyleCrypto<KeyObject>({
-    ...nodeCrypto,
+    randomBytes: nodeCrypto.randomBytes,
+    createHash: nodeCrypto.createHash,
+    createHmac: nodeCrypto.createHmac,
+    diffieHellman: nodeCrypto.diffieHellman,
+    scrypt: nodeCrypto.scrypt,
     // Node's types demand a tag length for ChaCha20, though both ciphers default to 16 bytes.
     createCipheriv: (name, key, nonce) =>
       nodeCrypto.createCipheriv(name as CipherGCMTypes, key, nonce),

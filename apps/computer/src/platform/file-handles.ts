@@ -42,15 +42,27 @@ export function modifiedAtOf(stats: fs.Stats): number {
   return Math.round(stats.mtimeMs);
 }
 
+/** An inline read this slow went to a cold or remote disk, where reads should wait side by side. */
+const SLOW_READ_MS = 0.5;
+const READS_AFTER_SLOW = 64;
+let pooledReadsLeft = 0;
+
+async function readSome(fd: number, into: Uint8Array, position: number): Promise<number> {
+  if (into.length >= INLINE_BYTES || pooledReadsLeft > 0) {
+    pooledReadsLeft = Math.max(0, pooledReadsLeft - 1);
+    return (await read(fd, into, 0, into.length, position)).bytesRead;
+  }
+  const startedAt = process.uptime();
+  const count = fs.readSync(fd, into, 0, into.length, position);
+  if ((process.uptime() - startedAt) * 1000 > SLOW_READ_MS) pooledReadsLeft = READS_AFTER_SLOW;
+  return count;
+}
+
 async function readFully(file: Descriptor, offset: number, length: number): Promise<Uint8Array> {
   const bytes = Buffer.allocUnsafeSlow(length);
   let filled = 0;
   while (filled < length) {
-    const wanted = length - filled;
-    const count =
-      wanted < INLINE_BYTES
-        ? fs.readSync(file.number, bytes, filled, wanted, offset + filled)
-        : (await read(file.number, bytes, filled, wanted, offset + filled)).bytesRead;
+    const count = await readSome(file.number, bytes.subarray(filled), offset + filled);
     if (count === 0) break;
     filled += count;
   }

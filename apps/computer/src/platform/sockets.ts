@@ -34,16 +34,20 @@ class NodeSocket implements Socket {
   write(parts: readonly Uint8Array[]): Promise<void> {
     const { raw } = this;
     return new Promise((resolve, reject) => {
+      const lost = () => reject(new Failure("connection-lost"));
+      // Resolving a turn later lets the caller gather small messages into one record.
+      const taken = () => setImmediate(resolve);
+      let wasTakenAtOnce = false;
       // Node reports success for a write that closing cut short.
       const settle = (error?: Error | null) =>
-        error || raw.destroyed ? reject(new Failure("connection-lost")) : resolve();
+        error || (raw.destroyed && !wasTakenAtOnce) ? lost() : taken();
       if (raw.destroyed || parts.length === 0) return settle();
       raw.cork();
       for (const [index, part] of parts.entries()) {
         raw.write(part, index === parts.length - 1 ? settle : undefined);
       }
       raw.uncork();
-      if (raw.writableLength === 0 && raw.writable) resolve();
+      wasTakenAtOnce = raw.writableLength === 0;
     });
   }
 
