@@ -7,7 +7,7 @@ import { Lab } from "../support/lab.ts";
 import { canMakeDisks, canMakeNetworks } from "../support/machine.ts";
 import { SCENARIOS } from "./scenarios.ts";
 
-// npm run soak -- [FILTER] [--seed N] [--faults N] [--bytes N]
+// npm run soak -- [FILTER...] [--seed N] [--faults N] [--bytes N]
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
@@ -21,9 +21,11 @@ const chosen = Object.entries({ command: COMMAND, "phone rig": PHONE_RIG })
   .flatMap(([who, program]) =>
     Object.entries(SCENARIOS).map(([name, play]) => ({ title: `${who} / ${name}`, program, play })),
   )
-  .filter(({ title }) => title.includes(positionals[0] ?? ""));
+  .filter(
+    ({ title }) => positionals.length === 0 || positionals.some((word) => title.includes(word)),
+  );
 
-if (chosen.length === 0) throw new Error(`No scenario has "${positionals[0]}" in its name.`);
+if (chosen.length === 0) throw new Error(`No scenario has "${positionals}" in its name.`);
 if (!canMakeNetworks || !canMakeDisks) {
   throw new Error("The soak needs Linux, root, iproute2 and nftables.");
 }
