@@ -75,7 +75,11 @@ export async function failOrphans(context: EngineContext, scope: string): Promis
 
 /** Equal for the same unchanged files, so that a repeated command drops nothing twice. */
 export async function selectionOf({ platform }: EngineContext, draft: TakenDraft): Promise<string> {
-  const digest = await digestOfItems(platform, draft.items);
+  // A phone cannot tell a folder's date, and gives the present.
+  const items = draft.items.map((item) =>
+    item.type === "folder" ? { ...item, modifiedAt: 0 } : item,
+  );
+  const digest = await digestOfItems(platform, items);
   return hex.encode(platform.crypto.sha256(toUtf8(draft.selection + digest)));
 }
 
