@@ -72,6 +72,21 @@ describe.concurrent.skipIf(!canMakeNetworks)("an interrupted send", () => {
     expect(listening.events.map(({ event }) => event)).toEqual(["listening"]);
   });
 
+  test("shows as interrupted, and can be given up, which frees what had arrived", async ({
+    lab,
+  }) => {
+    const { receiver, receiving, sending } = await midway(lab);
+    const { transferId } = await receiving.next(status("active"));
+    await Promise.all([sending.kill(), receiving.kill()]);
+
+    const listed = await receiver.run(["history"], { json: false }).succeeded();
+    await receiver.run(["cancel", transferId.slice(0, 8)]).succeeded();
+
+    expect(listed.stdout).toMatch(/Interrupted +"video.mp4"/);
+    expect((await receiver.history())[0].status).toBe("cancelled");
+    expect(await hashTree(receiver.inbox)).toEqual({});
+  });
+
   test("sends a file afresh if it changed while the sender was dead", async ({ lab }) => {
     const { from, sender, receiver, video, receiving, sending } = await midway(lab);
 

@@ -41,6 +41,10 @@ export class Run {
     // An answer may come after the program has gone.
     stdin.on("error", () => {});
     if (input !== undefined) stdin.end(input);
+    stdout.setEncoding("utf8").on("data", (text) => {
+      this.stdout += text;
+      this.changes.emit("change");
+    });
     createInterface({ input: stdout }).on("line", (line) => this.onLine(line));
     stderr.setEncoding("utf8").on("data", (text) => {
       this.stderr += text;
@@ -92,7 +96,11 @@ export class Run {
   }
 
   answer(line: string): void {
-    this.child.stdin.write(`${line}\n`);
+    this.type(`${line}\n`);
+  }
+
+  type(keys: string): void {
+    this.child.stdin.write(keys);
   }
 
   kill(signal: NodeJS.Signals = "SIGKILL"): Promise<number | null> {
@@ -130,7 +138,6 @@ export class Run {
   }
 
   private onLine(line: string): void {
-    this.stdout += `${line}\n`;
     if (line.startsWith('{"event"'))
       this.events.push({ ...JSON.parse(line), at: performance.now() });
     this.changes.emit("change");

@@ -1,6 +1,7 @@
 import { spawnSync } from "node:child_process";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import type { ReadStream } from "node:tty";
 import type { Cancel } from "@dfs/core/ports/clock";
 import type { Output } from "./output";
@@ -9,6 +10,8 @@ export interface Input {
   readonly isTerminal: boolean;
   /** Null at the end of input, or once `withdrawn` fires. The prompt is printed as it is. */
   readLine(prompt: string, withdrawn?: AbortSignal): Promise<string | null>;
+  /** Drops what was typed at a terminal before now. Piped lines stay. */
+  forgetTypedAhead(): Promise<void>;
   /** Single key presses, between prompts. Null where there is no keyboard to listen to. */
   onKey(listener: (key: string) => void): Cancel | null;
 }
@@ -22,6 +25,7 @@ export function createPipedInput(stdin: Readable, output: Output): Input {
   return {
     isTerminal: false,
     onKey: () => null,
+    forgetTypedAhead: async () => {},
     async readLine(prompt, withdrawn) {
       if (prompt) output.note(prompt);
       lines ??= createInterface({ input: stdin })[Symbol.asyncIterator]();
@@ -100,6 +104,15 @@ export function createTerminalInput(stdin: ReadStream, output: Output): Input {
     isTerminal: true,
     readLine: async (text, withdrawn) =>
       stdin.readableEnded ? null : output.holding(() => prompt(text, withdrawn)),
+    async forgetTypedAhead() {
+      if (stdin.readableEnded) return;
+      listenForKeys(true);
+      await sleep(30);
+      // A busy process may run the timer before it has looked at the terminal.
+      await setImmediate();
+      listenForKeys(false);
+      takeKeysInForeground();
+    },
     onKey(listener) {
       keyListener = listener;
       // Before the first bar is drawn, and late enough that a short transfer never pays for it.

@@ -29,6 +29,8 @@ export function answerQuestions(shell: Shell, client: Client, { yes = false } = 
       return answer(true);
     }
     const turn = queue.then(async () => {
+      // A stray "y" from earlier must not confirm a code that nobody has seen.
+      await shell.input.forgetTypedAhead();
       if (withdrawn.aborted) return;
       const given = await ask(shell, question, withdrawn);
       if (!withdrawn.aborted) await answer(given);

@@ -9,7 +9,8 @@ import type { CommonOptions, CreatePlatform } from "./shell";
 
 /** Runs one command line over a platform. All output is flushed when the exit code comes back. */
 export async function runCli(argv: string[], createPlatform: CreatePlatform): Promise<ExitCode> {
-  const output = new Output(process.stdout, process.stderr, argv.includes("--json"));
+  const options = argv.includes("--") ? argv.slice(0, argv.indexOf("--")) : argv;
+  const output = new Output(process.stdout, process.stderr, options.includes("--json"));
   let exitCode: ExitCode = EXIT.completed;
 
   const program = createProgram(async (command, action) => {

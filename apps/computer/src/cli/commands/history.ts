@@ -24,14 +24,15 @@ export function history(
   if (clear && id) {
     throw new CommandError(EXIT.usage, "--clear forgets all ended transfers, so it takes no id.");
   }
-  return withEngine(shell, async ({ api: { transfers } }) => {
+  return withEngine(shell, async ({ api: { transfers }, context }) => {
     if (clear) {
       await transfers.clearHistory();
       output.note("History cleared. Received files were kept.");
     } else if (id) {
       printItems(output, await transfers.items((await findTransfer(transfers, id)).id));
     } else {
-      printTransfers(output, await transfers.history(limit ? { offset: 0, limit } : undefined));
+      const listed = await transfers.history(limit ? { offset: 0, limit } : undefined);
+      printTransfers(output, listed, new Set(context.ledger.orphans().map((row) => row.id)));
     }
     return EXIT.completed;
   });
@@ -65,7 +66,8 @@ async function findTransfer(transfers: TransfersApi, typed: string): Promise<Tra
   throw new CommandError(EXIT.usage, `${problem} "${typed}".`, '"dfs history" lists the ids.');
 }
 
-function printTransfers(output: Output, transfers: Transfer[]): void {
+/** `orphans` are those whose process has gone, so that their stored status is out of date. */
+function printTransfers(output: Output, transfers: Transfer[], orphans: Set<string>): void {
   for (const transfer of transfers) output.event("transfer", transfer);
   if (transfers.length === 0) output.note("No transfers yet.");
   if (transfers.length === 0 || output.json) return;
@@ -73,7 +75,9 @@ function printTransfers(output: Output, transfers: Transfer[]): void {
     transfer.id.slice(0, 8),
     dayjs(transfer.startedAt).format("YYYY-MM-DD HH:mm"),
     `${transfer.direction === "in" ? "from" : "to"} ${transfer.peerName}`,
-    withReason(TRANSFER_STATUS[transfer.status].word, transfer),
+    orphans.has(transfer.id) && !hasEnded(transfer.status)
+      ? "Interrupted"
+      : withReason(TRANSFER_STATUS[transfer.status].word, transfer),
     transfer.itemCount > 0 ? describeItems(transfer) : "-",
   ]);
   printTable(output, ["ID", "WHEN", "DEVICE", "STATUS", "WHAT"], rows);
