@@ -1,12 +1,13 @@
 import { Failure } from "@dfs/core/failure";
+import { CHUNK_BYTES } from "@dfs/core/limits";
 import type { Socket, SocketReader } from "@dfs/core/ports/sockets";
 import { concatBytes } from "@dfs/core/util/bytes";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import { tcp, tcpHandlers } from "./native-tcp";
 import { mustWait } from "./time-slice";
 
-/** Native code reads as fast as the peer sends, however far JavaScript is behind. */
-const MAX_UNREAD_EVENTS = 256;
+/** Native code reads on however far JavaScript is behind. No honest peer has this much under way. */
+const MAX_UNREAD_LENGTH = 16 * CHUNK_BYTES;
 
 /** Takes over a native id that has just connected or been accepted. */
 export function adoptSocket(id: number, remoteHost: string): Socket {
@@ -14,19 +15,26 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
   const writes: { resolve(): void; reject(failure: Failure): void }[] = [];
   /** Base64, as it came. */
   const unread: string[] = [];
+  let unreadLength = 0;
   let reader: SocketReader | null = null;
   let state: "open" | "closed" | "reported" = "open";
   let isWaiting = false;
   let wantsPause = false;
   let isPaused = false;
 
+  function takeOldest(): Uint8Array {
+    const base64 = unread.shift() ?? "";
+    unreadLength -= base64.length;
+    return toByteArray(base64);
+  }
+
   function deliver() {
     while (reader && unread.length > 0 && !isWaiting) {
       const wait = mustWait();
       if (wait) void deliverAfter(wait);
-      else reader.onData(toByteArray(unread.shift() ?? ""));
+      else reader.onData(takeOldest());
     }
-    setPaused(wantsPause || unread.length > MAX_UNREAD_EVENTS);
+    setPaused(wantsPause || unreadLength > MAX_UNREAD_LENGTH);
     if (reader && unread.length === 0 && state === "closed") {
       state = "reported";
       reader.onClose();
@@ -66,6 +74,7 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
   tcpHandlers.set(id, {
     data({ data }) {
       unread.push(data);
+      unreadLength += data.length;
       deliver();
     },
     written: ({ err }) => (err ? destroy() : writes.shift()?.resolve()),
@@ -96,7 +105,7 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
     },
     resume() {
       wantsPause = false;
-      setPaused(unread.length > MAX_UNREAD_EVENTS);
+      setPaused(unreadLength > MAX_UNREAD_LENGTH);
     },
     close() {
       unread.length = 0;
