@@ -59,6 +59,7 @@ export class Channel {
     send: (envelope) => this.send(envelope),
     ready: (lane) => this.changed.until(() => this.writer.hasRoom || !lane.isOpen),
     close: (lane, reason) => this.closeLane(lane, reason),
+    fail: (failure) => this.close(failure),
   };
 
   constructor(private readonly parts: ChannelParts) {

@@ -33,9 +33,9 @@ export interface CodeEvents {
 
 /** The six-digit code between two devices. It outlives a connection: run it again on the next. */
 export class CodeCheck {
+  hasPassed = false;
   private shown: { id: string; withdraw: Cancel; refund(): void } | undefined;
   private isConfirmedHere = false;
-  private hasPassed = false;
   private readonly changed = new Signal();
 
   constructor(

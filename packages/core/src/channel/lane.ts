@@ -1,5 +1,5 @@
 import type * as v from "valibot";
-import { Failure } from "../failure";
+import { Failure, toFailure } from "../failure";
 import type { Cancel } from "../ports/clock";
 import { NO_BYTES } from "../util/bytes";
 import { Emitter } from "../util/emitter";
@@ -13,6 +13,7 @@ export interface LaneCarrier {
   send(envelope: Envelope): void;
   ready(lane: Lane): Promise<void>;
   close(lane: Lane, reason?: Failure): void;
+  fail(failure: Failure): void;
 }
 
 /** One conversation on a channel. A handler that throws ends the whole channel. */
@@ -57,7 +58,11 @@ export class Lane {
     );
     const parked = this.parked;
     this.parked = [];
-    for (const envelope of parked) this.deliver(envelope);
+    try {
+      for (const envelope of parked) this.deliver(envelope);
+    } catch (error) {
+      this.carrier.fail(toFailure(error));
+    }
   }
 
   /** Waits for one message of a kind, and rejects if the lane closes first. */

@@ -15,7 +15,7 @@ import { snapshotOf, type TransferRecord, type TransferRow } from "../transfer/t
 import { ignore } from "../util/ignore";
 import { IncomingSession } from "./incoming-session";
 import { Ended, Intent } from "./messages";
-import { OutgoingSession } from "./outgoing-session";
+import { type OutgoingOptions, OutgoingSession } from "./outgoing-session";
 import { endingOf, type Session } from "./session";
 
 /** Starts, finds and revives the sessions of transfers between two apps. */
@@ -68,13 +68,20 @@ export class DirectTransfers {
       const record = same
         ? ledger.claim(same.id)
         : ledger.create({ direction: "out", mode: "nearby", peer });
-      await record.setItems(items);
+      await record.loadItems();
+      // Copies are made anew for each send.
+      const hasNewSources = items.some(({ source }, at) => source !== record.items[at]?.source);
+      if (hasNewSources || !same) await record.setItems(items);
       await handOver(record.id);
       if (same) this.renew(record, true);
       record.save({ digest, selection });
       const snapshot = snapshotOf(record.row);
       const replaces = replaced.map(({ offerId }) => offerId);
-      this.startSending(record, !same, replaces);
+      this.startSending(record, {
+        isFirstCall: record.row.acceptedAt === null,
+        isResend: !!same,
+        replaces,
+      });
       return snapshot;
     });
   }
@@ -154,16 +161,17 @@ export class DirectTransfers {
     if (record.row.direction === "out") {
       // An ending still to be delivered keeps the session alive.
       record.row.owesEnding ||= canRetry(record.row);
-      return this.startSending(record, false, []);
+      const isFirstCall = byHand && record.row.acceptedAt === null;
+      return this.startSending(record, { isFirstCall, isResend: false, replaces: [] });
     }
     const session = this.startReceiving(record, { asksForRetry: byHand, isRetry });
     if (!isCalled) session.wait();
     return session;
   }
 
-  private startSending(record: TransferRecord, isFirstCall: boolean, replaces: string[]) {
+  private startSending(record: TransferRecord, options: Omit<OutgoingOptions, "onClosed">) {
     const onClosed = () => this.sessions.delete(record.id);
-    const session = new OutgoingSession(this.nearby, record, { isFirstCall, replaces, onClosed });
+    const session = new OutgoingSession(this.nearby, record, { ...options, onClosed });
     this.sessions.set(record.id, session);
     session.begin();
     return session;
@@ -205,6 +213,10 @@ export class DirectTransfers {
   private async answerRetry(channel: Channel, offerId: string): Promise<void> {
     const row = this.context.ledger.findByOffer("out", channel.peer.id, offerId);
     if (!row || isOver(row)) return reply(channel, { status: "cancelled", code: "cancelled" });
+    // Only our own user may bring up another code.
+    if (!this.nearby.known.trusts(channel.peer)) {
+      return reply(channel, { status: "failed", code: "code-interrupted" });
+    }
     await this.retryInTurn(row.id);
     channel.close();
   }

@@ -322,3 +322,30 @@ test("another version says to update, and keeps the pairing", async () => {
   expect(await sender.ended()).toMatchObject({ status: "failed", errorCode: "update-needed" });
   expect((await sender.api.devices.nearby()).devices[0].paired).toBe(true);
 });
+
+test("a stranger who never gets as far as a code leaves nothing in History", async () => {
+  const { sender, receiver, clock } = await twoDevices();
+  const caller = await clock.run(call(sender, receiver));
+  caller.say("ended", { status: "failed", code: "no-space" });
+  await clock.run(caller.channel.closed);
+  expect(receiver.transfers).toEqual([]);
+});
+
+test("a bad message that arrives with the handshake closes only its own connection", async () => {
+  const { sender, receiver, clock, network } = await twoDevices();
+  const socket = await clock.run(connect(sender, receiver));
+  const written = [];
+  network.tamper = (bytes, from) => {
+    if (from !== socket) return [bytes];
+    written.push(bytes);
+    return written.length === 2
+      ? []
+      : [Buffer.concat(written.length === 3 ? written.slice(1) : [bytes])];
+  };
+  const channel = await clock.run(
+    openChannel(socket, sender.engine.context.self, { mode: "presence" }),
+  );
+  channel.main.send({ type: "renamed" }, { name: 7 });
+  await clock.run(channel.closed, 100);
+  expect(channel.main.failure.code).toBe("bad-message");
+});

@@ -8,11 +8,12 @@ import type { Cancel } from "../ports/clock";
 import { InboxSink } from "../transfer/inbox-sink";
 import { receiveItemList } from "../transfer/item-list";
 import { ItemReceiver } from "../transfer/item-receiver";
+import { requeueMissing } from "../transfer/missing-items";
 import { type Ending, hasEnded } from "../transfer/status";
 import type { TransferRecord } from "../transfer/transfer-record";
 import { ignore } from "../util/ignore";
 import { Accepted, Ended, Intent, ListWanted, Offer } from "./messages";
-import { endingOf, Session } from "./session";
+import { endingFor, endingOf, Session } from "./session";
 
 export interface IncomingOptions {
   /** The user pressed Retry here, so the sender must be told to call. */
@@ -60,7 +61,10 @@ export class IncomingSession extends Session {
     this.hearOffer(channel)
       .finally(stopTimer)
       .then(() => this.decide(channel))
-      .catch((error) => channel.main.isOpen && this.end("failed", toFailure(error)));
+      .catch((error) => {
+        const failure = toFailure(error);
+        if (channel.main.isOpen) this.end(endingFor(failure), failure);
+      });
   }
 
   /** A sender can end a transfer in any way but one. */
@@ -79,9 +83,12 @@ export class IncomingSession extends Session {
 
   end(status: Ending, failure?: Failure): void {
     if (this.isClosed) return;
-    this.record.apply({ type: "end", status, code: failure?.code, detail: failure?.detail });
-    const ending = endingOf(this.row);
-    if (ending) this.channel?.main.send(Ended, ending);
+    const code = failure?.code ?? null;
+    // A stranger gets into History only by spending a code attempt.
+    if (this.record.isStored || this.nearby.known.get(this.row.peerId)?.trusted) {
+      this.record.apply({ type: "end", status, code, detail: failure?.detail });
+    }
+    this.channel?.main.send(Ended, endingOf(this.row) ?? { status, code });
     void this.close();
   }
 
@@ -124,10 +131,18 @@ export class IncomingSession extends Session {
       await this.storing;
     } else if (this.row.digest !== digest) {
       throw new Failure("bad-message", "the offer has changed");
+    } else {
+      this.storing = this.checkEarlierItems();
+      await this.storing;
     }
     if (lane.failure) throw lane.failure;
     this.offered = channel;
     this.takePause(pause);
+  }
+
+  private async checkEarlierItems(): Promise<void> {
+    await this.receiver?.idle();
+    await requeueMissing(this.nearby.context.platform, this.record);
   }
 
   private async decide(channel: Channel): Promise<void> {

@@ -7,11 +7,21 @@ import type { Cancel } from "../ports/clock";
 import { sendItemList } from "../transfer/item-list";
 import { ItemSender } from "../transfer/item-sender";
 import { pickedSource } from "../transfer/item-source";
-import { type Ending, hasEnded } from "../transfer/status";
+import { canRetry, type Ending, hasEnded } from "../transfer/status";
 import type { TransferRecord } from "../transfer/transfer-record";
+import { newId } from "../util/ids";
 import { ignore } from "../util/ignore";
 import { Accepted, Ended, Intent, ListWanted, Offer } from "./messages";
 import { endingOf, Session } from "./session";
+
+export interface OutgoingOptions {
+  /** The user waits for this call, so a device that does not answer fails it at once. */
+  isFirstCall: boolean;
+  /** The user sent the same things again, and wants them to go even if the old offer is dead. */
+  isResend: boolean;
+  replaces: string[];
+  onClosed(): void;
+}
 
 /** The sending end. It does the calling, first and after each break. */
 export class OutgoingSession extends Session {
@@ -25,7 +35,7 @@ export class OutgoingSession extends Session {
   constructor(
     nearby: Neighbourhood,
     record: TransferRecord,
-    private readonly options: { isFirstCall: boolean; replaces: string[]; onClosed(): void },
+    private readonly options: OutgoingOptions,
   ) {
     super(nearby, record);
     const { crypto, files } = nearby.context.platform;
@@ -35,7 +45,12 @@ export class OutgoingSession extends Session {
   }
 
   begin(): void {
-    if (hasEnded(this.row.status) && !this.row.owesEnding) return void this.close();
+    if (this.row.digest === null) {
+      // Its process died while the list was being stored, so nothing was ever offered.
+      this.hasReached = false;
+      this.end("cancelled", new Failure("cancelled"));
+      return;
+    }
     this.record.apply({ type: "interrupt" });
     if (this.hasReached) this.keepTrying();
     this.poke();
@@ -114,13 +129,14 @@ export class OutgoingSession extends Session {
     const { offerId, attempt } = this.row;
     const ending = endingOf(this.row);
     lane.send(Intent, { wish: "send", offerId, attempt, ending });
-    lane.on(Ended, (ended) => this.takeEnding(channel, ended));
+    lane.on(Ended, (ended) => this.takeEnding(channel, ended, ending !== null));
     if (!ending) this.offer(channel).catch((error) => channel.close(toFailure(error)));
   }
 
   private async offer(channel: Channel): Promise<void> {
     const lane = channel.main;
     await this.nearby.verify(channel, this.check);
+    this.options.isResend = false;
     if (hasEnded(this.row.status)) return;
     lane
       .next(ListWanted)
@@ -147,7 +163,13 @@ export class OutgoingSession extends Session {
     this.sender.serve(this.lane);
   }
 
-  private takeEnding(channel: Channel, { status, code }: BodyOf<typeof Ended>): void {
+  private takeEnding(channel: Channel, ended: BodyOf<typeof Ended>, isAnswer: boolean): void {
+    const { status, code } = ended;
+    const isOldReceipt = this.options.isResend && ["pending", "resuming"].includes(this.row.status);
+    if (isOldReceipt && status !== "completed") {
+      this.startOver(channel);
+      return;
+    }
     if (status === "completed") {
       // A stranger has had no offer, so it cannot have completed one.
       const isPossible = this.row.acceptedAt !== null || this.nearby.known.trusts(channel.peer);
@@ -158,8 +180,20 @@ export class OutgoingSession extends Session {
         );
       }
     }
-    this.row.owesEnding = false;
+    // Our Cancel crossed with a failure over there, so the next call delivers it.
+    this.row.owesEnding =
+      !isAnswer && this.row.status === "cancelled" && canRetry({ status, errorCode: code });
     this.record.apply({ type: "overrule", status, code });
-    void this.close();
+    if (this.row.owesEnding) channel.close();
+    else void this.close();
+  }
+
+  private startOver(channel: Channel): void {
+    this.options.isResend = false;
+    this.options.replaces.push(this.row.offerId);
+    this.row.offerId = newId(this.nearby.context.crypto);
+    this.record.apply({ type: "start-over" });
+    channel.close();
+    this.poke();
   }
 }

@@ -107,6 +107,7 @@ export abstract class Session {
   }
 }
 
-function endingFor({ code }: Failure): Ending {
+export function endingFor({ code }: Failure): Ending {
+  if (code === "cancelled") return "cancelled";
   return code === "codes-differ" || code === "code-expired" ? "declined" : "failed";
 }

@@ -156,6 +156,7 @@ class Run {
   async finish() {
     this.oneShot = undefined;
     for (const device of this.devices) device.disk.capacity = Number.POSITIVE_INFINITY;
+    await this.clock.until(() => this.devices.every(({ station }) => station.isUp));
     await this.settle();
     for (let round = 0; round < 2; round++) {
       for (const device of this.devices) {

@@ -45,7 +45,9 @@ export class FrontDoor {
 
   private async listenOnFirst([port = 0, ...others]: number[]): Promise<Listener> {
     try {
-      return await this.context.platform.sockets.listen(port, (socket) => void this.greet(socket));
+      return await this.context.platform.sockets.listen(port, (socket) => {
+        this.greet(socket).catch(() => socket.close());
+      });
     } catch (error) {
       if (others.length === 0 || toFailure(error).code !== "port-taken") throw error;
       return this.listenOnFirst(others);

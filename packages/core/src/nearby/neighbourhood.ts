@@ -1,6 +1,7 @@
 import type { Channel } from "../channel/channel";
 import type { CodeCheck } from "../channel/code-check";
 import type { EngineContext } from "../engine-context";
+import { Failure } from "../failure";
 import type { Cancel } from "../ports/clock";
 import { Emitter } from "../util/emitter";
 import { ignore } from "../util/ignore";
@@ -74,7 +75,10 @@ export class Neighbourhood {
   /** Runs the code if either side lacks trust. Trust that had to be renewed is no longer a pairing. */
   async verify(channel: Channel, check: CodeCheck): Promise<void> {
     const { peer } = channel;
-    if (await check.run(channel, this.known.trusts(peer))) {
+    const trusts = this.known.trusts(peer);
+    // It was unpaired since, which the old code must not undo.
+    if (check.hasPassed && !trusts) throw new Failure("cancelled");
+    if (await check.run(channel, trusts)) {
       this.dialer.remember(peer, { trusted: true, paired: false, oneTap: false });
     }
     channel.allowLargeRecords();

@@ -72,6 +72,7 @@ export class MemoryDisk {
     const operation = async <T>(name: string, path: string, run: () => T): Promise<T> => {
       await life.sleep(this.operationMs);
       this.onOperation?.(name, path);
+      if (!life.isAlive) await life.sleep(0);
       return run();
     };
     const readable = (path: string, kind: FileInfo["kind"]) => {

@@ -43,6 +43,8 @@ export class InboxSink implements ItemSink {
 
   async recover(items: readonly Item[]): Promise<void> {
     const { files } = this;
+    // The folders that the placer remembers may have been deleted meanwhile.
+    this.placer = undefined;
     await files.ensureFolder(this.inbox);
     await files.ensureFolder(files.stagingRoot(this.inbox), true);
     await files.ensureFolder(this.staging);
@@ -54,10 +56,11 @@ export class InboxSink implements ItemSink {
     const placed: Item[] = [];
     for (const item of items) {
       const size = sizes.get(item.index);
-      if (size === undefined && item.sha256 && (await this.isInPlace(item))) placed.push(item);
-      else
-        item.bytesDone =
-          size === undefined || size > item.size ? 0 : Math.min(item.bytesDone, size);
+      item.bytesDone = size === undefined || size > item.size ? 0 : Math.min(item.bytesDone, size);
+      if (item.sha256 && (await this.isInPlace(item))) {
+        await this.discard(item);
+        placed.push(item);
+      }
     }
     this.markDone(placed);
   }

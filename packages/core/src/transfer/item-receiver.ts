@@ -43,6 +43,11 @@ export class ItemReceiver {
     return pulling;
   }
 
+  /** Resolves once the last pull has ended. */
+  idle(): Promise<void> {
+    return this.last;
+  }
+
   /** Gives failed items another go in the next pull. */
   requeueFailed(): void {
     this.memory.askedAgain.clear();

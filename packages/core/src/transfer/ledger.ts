@@ -180,18 +180,19 @@ export class Ledger {
   async clearHistory(): Promise<void> {
     const { database } = this.platform;
     const blank = { cleared: true, title: "", peerName: "", errorDetail: null, selection: null };
-    for (const row of this.select(eq(transfers.cleared, false))) {
-      const isOurs = this.running.has(row.id) || this.isUnowned(row);
-      if (!hasEnded(row.status) || !isOurs) continue;
-      this.running.get(row.id)?.flush();
-      const mayHaveFiles = canRetry(row);
-      inTransaction(database, () => {
+    const withFiles: TransferRow[] = [];
+    inTransaction(database, () => {
+      for (const row of this.select(eq(transfers.cleared, false))) {
+        // One that is still winding up is swept by `release`.
+        const isWindingUp = this.running.has(row.id);
+        if (!hasEnded(row.status) || !(isWindingUp || this.isUnowned(row))) continue;
+        if (canRetry(row) && !isWindingUp) withFiles.push(row);
         deleteItems(database, row.id);
         database.update(transfers).set(blank).where(eq(transfers.id, row.id)).run();
-      });
-      Object.assign(row, blank);
-      if (mayHaveFiles) await this.sweep(row).catch(ignore);
-    }
+        Object.assign(row, blank);
+      }
+    });
+    for (const row of withFiles) await this.sweep(row).catch(ignore);
     this.events.emit({ type: "history-cleared" });
   }
 
@@ -205,8 +206,9 @@ export class Ledger {
     return record;
   }
 
-  private async sweep({ id, inbox }: TransferRow): Promise<void> {
+  private async sweep({ id, inbox, cleared }: TransferRow): Promise<void> {
     const { files } = this.platform;
+    if (cleared) deleteItems(this.platform.database, id);
     await this.temporaries.release(id);
     if (inbox === null) return;
     await files.remove(stagingFolderOf(files, inbox, id));

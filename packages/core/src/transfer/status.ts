@@ -12,13 +12,22 @@ export interface StatusState {
   errorDetail: string | null;
 }
 
+/** `overrule` is the receiver's word, which stands even if the sender ended otherwise. */
+interface EndEvent {
+  type: "end" | "overrule";
+  status: Ending;
+  code?: FailureCode | null;
+  detail?: string;
+}
+
 export type StatusEvent =
   | { type: "verify" | "offer" | "interrupt" | "pause" | "retry" }
   /** Accepted, or connected again. */
   | { type: "start" }
+  /** The receiver has given up the earlier offer, so it is made anew. */
+  | { type: "start-over" }
   | { type: "unpause"; isConnected: boolean }
-  /** `overrule` is the receiver's word, which stands even if the sender ended otherwise. */
-  | { type: "end" | "overrule"; status: Ending; code?: FailureCode | null; detail?: string };
+  | EndEvent;
 
 export function hasEnded(status: TransferStatus): status is Ending {
   return ENDINGS.some((ending) => ending === status);
@@ -55,18 +64,21 @@ export function reduceStatus(state: StatusState, event: StatusEvent, now: number
       const status = state.acceptedAt === null ? "pending" : "resuming";
       return { ...state, status, endedAt: null, errorCode: null, errorDetail: null };
     }
+    case "start-over":
+      return hasEnded(state.status) ? state : { ...state, status: "pending", acceptedAt: null };
     case "end":
     case "overrule": {
-      const isFinalWord = event.status === "completed" || event.status === "cancelled";
-      const applies =
-        !hasEnded(state.status) ||
-        (canRetry(state) && isFinalWord) ||
-        (event.type === "overrule" &&
-          state.status !== "completed" &&
-          state.status !== event.status);
-      if (!applies) return state;
+      if (!mayEnd(state, event)) return state;
       const reason = { errorCode: event.code ?? null, errorDetail: event.detail ?? null };
       return { ...state, ...reason, status: event.status, endedAt: now };
     }
   }
+}
+
+function mayEnd(state: StatusState, { type, status, code = null }: EndEvent): boolean {
+  if (!hasEnded(state.status)) return true;
+  if (state.status === "completed" || state.status === status) return false;
+  const isFinal = !canRetry({ status, errorCode: code });
+  // A user's no is never turned into something that can be retried.
+  return type === "overrule" ? isFinal || canRetry(state) : isFinal && canRetry(state);
 }

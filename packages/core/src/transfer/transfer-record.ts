@@ -39,7 +39,7 @@ export class TransferRecord {
   /** Empty until `setItems` or `loadItems`. An outgoing item also holds its source. */
   items: StoredItem[] = [];
   private tally = new Tally([]);
-  private readonly unsaved = new Map<number, Item>();
+  private readonly unsaved = new Set<number>();
   private readonly unreported = new Set<Item>();
   private hasNewFiles = false;
   private cancelTick: Cancel | undefined;
@@ -106,7 +106,7 @@ export class TransferRecord {
     this.tally.update(item);
     Object.assign(this.row, this.tally.totals);
     // The sink has stored an incoming item that is done.
-    if (item.status !== "done" || this.row.direction === "out") this.unsaved.set(item.index, item);
+    if (item.status !== "done" || this.row.direction === "out") this.unsaved.add(item.index);
     this.unreported.add(item);
     this.tickSoon();
   };
@@ -127,21 +127,23 @@ export class TransferRecord {
     for (const { index } of items) this.unsaved.delete(index);
   }
 
-  /** Stores and tells what waits for the next tick. */
-  flush(evenIfUnchanged = false): void {
+  /** Stores and tells what waits for the next tick, up to `limit` items. */
+  flush(evenIfUnchanged = false, limit = Number.POSITIVE_INFINITY): void {
     this.cancelTick?.();
     this.cancelTick = undefined;
+    const changed: Item[] = [];
+    for (const item of this.unreported) if (changed.push(item) === limit) break;
+    for (const item of changed) this.unreported.delete(item);
+    if (this.unreported.size > 0) this.tickSoon(0);
     try {
-      if (evenIfUnchanged || this.unreported.size > 0) this.store([...this.unsaved.values()]);
+      const unsaved = changed.filter(({ index }) => this.unsaved.has(index));
+      if (evenIfUnchanged || changed.length > 0) this.store(unsaved);
     } catch {
       // A full disk must not hide the status that says so. What is stored stays resumable.
     }
-    if (this.unreported.size > 0) {
+    if (changed.length > 0) {
       const { sentBytes, totalBytes, doneCount } = this.row;
-      const items = [...this.unreported].map(({ index, status, bytesDone }) => {
-        return { index, status, bytesDone };
-      });
-      this.unreported.clear();
+      const items = changed.map(({ index, status, bytesDone }) => ({ index, status, bytesDone }));
       const progress = { transferId: this.id, sentBytes, totalBytes, doneCount, items };
       this.events.emit({ type: "progress", progress });
     }
@@ -158,8 +160,8 @@ export class TransferRecord {
     Object.assign(this.row, this.tally.totals, { itemCount: items.length });
   }
 
-  private tickSoon(): void {
-    this.cancelTick ??= this.platform.clock.after(TICK_MS, () => this.flush());
+  private tickSoon(ms = TICK_MS): void {
+    this.cancelTick ??= this.platform.clock.after(ms, () => this.flush(false, ROWS_PER_STEP));
   }
 
   private store(items: readonly Item[]): void {
