@@ -15,7 +15,7 @@ const { values, positionals } = parseArgs({
     "window-port": text,
   },
 });
-const onlyPrints = ["help", "h", "version", "V", "v"].some((name) => name in values);
+const onlyPrints = ["help", "h", "version"].some((name) => name in values);
 const [command = "window"] = positionals;
 
 setUp();
