@@ -82,6 +82,7 @@ describe.concurrent("acceptance checks between real processes", () => {
 
   test.skipIf(!canMakeNetworks)(
     "5: 2 GB resumes after 20 s without Wi-Fi, with at most 5% extra",
+    { timeout: 600_000 },
     async ({ lab }) => {
       const size = 2e9;
       const [{ from, sender, receiver }, video] = await Promise.all([

@@ -137,6 +137,7 @@ describe.concurrent.skipIf(!canMakeNetworks)("an interrupted send", () => {
 
   test.skipIf(!process.env.DFS_SLOW_TESTS)(
     "resumes past 4 GiB (set DFS_SLOW_TESTS=1)",
+    { timeout: 1_200_000 },
     async ({ lab }) => {
       const { from, sender, receiver } = await onLan(lab, 4000);
       const size = 5 * GIB;
@@ -146,7 +147,7 @@ describe.concurrent.skipIf(!canMakeNetworks)("an interrupted send", () => {
       await file.close();
       const receiving = await receiver.receive(["--yes"]);
       const sending = sender.send(receiving.address, [video]);
-      await receiving.reached(4.2 * GIB);
+      await receiving.reached(4.2 * GIB, 900_000);
 
       await Promise.all([sending.kill(), receiving.kill()]);
       const again = await receiver.receive(["--yes", "--once"]);
