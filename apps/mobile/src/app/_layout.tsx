@@ -13,7 +13,9 @@ import { PickerHost } from "@/components/pickers/pickers";
 import { QuestionHost } from "@/components/questions/question-host";
 import { DropZone } from "@/components/send/drop-zone";
 import { SendingHost } from "@/components/send/sending-host";
+import { EndingToasts } from "@/components/transfer/ending-toasts";
 import { ConfirmHost } from "@/components/ui/confirm";
+import { Underlay } from "@/components/ui/overlay";
 import { Toaster } from "@/components/ui/toaster";
 import { useColors } from "@/theme/use-colors";
 
@@ -35,7 +37,10 @@ export default function RootLayout() {
         <ThemeProvider value={theme}>
           <KeyboardProvider>
             <AppGate>
-              <Stack screenOptions={{ headerShown: false }} />
+              <Underlay>
+                <Stack screenOptions={{ headerShown: false }} />
+              </Underlay>
+              <EndingToasts />
               <LibraryRoot />
               <DropZone />
               <PickerHost />

@@ -29,8 +29,8 @@ export async function hostRoom(mode: RoomMode): Promise<Room> {
   return adopt(await api().rooms.host(mode));
 }
 
-export async function joinRoom(link: string, name?: string): Promise<Room> {
-  return adopt(await api().rooms.join(link, { name }));
+export async function joinRoom(link: string): Promise<Room> {
+  return adopt(await api().rooms.join(link));
 }
 
 async function adopt(room: Room): Promise<Room> {

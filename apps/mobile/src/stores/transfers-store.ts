@@ -1,7 +1,8 @@
 import type { Transfer } from "@dfs/core/api/transfers";
+import { Emitter } from "@dfs/core/util/emitter";
 import { createSpeedMeter, type Pace, type SpeedMeter } from "@dfs/view/speed";
+import { hasEnded } from "@dfs/view/status";
 import { create } from "zustand";
-import { haptics } from "@/platform/haptics";
 import { api, onAppConnected, onAppEvent } from "./app-store";
 
 const RECENT = { offset: 0, limit: 100 };
@@ -41,6 +42,11 @@ async function loadRecent(): Promise<void> {
   useLive.setState({}, true);
 }
 
+const endings = new Emitter<Transfer>();
+
+export const onTransferEnded = (listener: (transfer: Transfer) => void) =>
+  endings.subscribe(listener);
+
 const meters = new Map<string, { meter: SpeedMeter; totalBytes: number }>();
 let isPacing = false;
 
@@ -64,13 +70,14 @@ onAppEvent("transfer", ({ transfer }) => {
   if (transfer.status === "active") return;
   meters.delete(transfer.id);
   useLive.setState(({ [transfer.id]: _stopped, ...others }) => others, true);
-  if (transfer.mode !== "nearby" || before?.status === transfer.status) return;
-  if (transfer.status === "completed") haptics.success();
-  if (transfer.status === "failed" || transfer.status === "declined") haptics.failure();
+  if (hasEnded(transfer.status) && before && !hasEnded(before.status)) endings.emit(transfer);
 });
 
 onAppEvent("progress", ({ progress: { transferId, sentBytes, totalBytes, doneCount } }) => {
-  if (useTransfers.getState().byId[transferId]?.status !== "active") return;
+  const status = useTransfers.getState().byId[transferId]?.status;
+  // What was on its way when Pause was tapped still arrives.
+  if (status === "paused") useLive.setState({ [transferId]: { sentBytes, doneCount, pace: null } });
+  if (status !== "active") return;
   const meter = meters.get(transferId)?.meter ?? createSpeedMeter();
   meter.record(sentBytes, Date.now());
   meters.set(transferId, { meter, totalBytes });

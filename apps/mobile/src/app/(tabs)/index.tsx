@@ -3,6 +3,7 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Upload from "lucide-react-native/icons/upload";
 import { AdSlot } from "@/components/ad-slot";
 import { NearbyDevices } from "@/components/home/nearby-devices";
 import { RecentTransfers } from "@/components/home/recent-transfers";
@@ -10,9 +11,11 @@ import { Shortcuts } from "@/components/home/shortcuts";
 import { OpenRooms } from "@/components/room/open-rooms";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Row } from "@/components/ui/row";
 import { Columns, Screen } from "@/components/ui/screen";
 import { useWide } from "@/hooks/use-wide";
+import { windowClient } from "@/platform/window";
 import { useNearby } from "@/stores/nearby-store";
 
 export default function Home() {
@@ -53,6 +56,14 @@ export default function Home() {
           <>
             <OpenRooms />
             <NearbyDevices />
+            {windowClient && isWide && (
+              <EmptyState
+                icon={Upload}
+                title={t`Drop files to send them`}
+                hint={t`Files and folders, anywhere on this window.`}
+                className="flex-1"
+              />
+            )}
           </>
         }
         right={

@@ -106,7 +106,7 @@ export default function SendTo() {
             <Row
               icon={QrCode}
               title={t`QR code`}
-              subtitle={t`They scan and download, with nothing to install`}
+              subtitle={t`They scan it and download, with no app`}
               {...choosable("qr", t`a QR code`, { host: "qr" })}
             />
           )}

@@ -117,7 +117,10 @@ export function PathBrowser({ wanted, onDone }: Props) {
     >
       <View className="gap-2">
         <Chips
-          options={places.map((place) => ({ value: place.path, label: place.name }))}
+          options={places.map((place) => ({
+            value: place.path,
+            label: place.kind === "home" ? t`Home` : safeText(place.name),
+          }))}
           value={listing?.path ?? path}
           onChange={open}
         />

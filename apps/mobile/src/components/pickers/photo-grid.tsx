@@ -6,7 +6,7 @@ import Check from "lucide-react-native/icons/check";
 import Images from "lucide-react-native/icons/images";
 import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { usePages } from "@/hooks/use-pages";
 import { countItems, describeError } from "@/i18n/wording";
 import { haptics } from "@/platform/haptics";
@@ -22,6 +22,7 @@ import { Button } from "../ui/button";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
 import { Notice } from "../ui/notice";
+import { useOverlay } from "../ui/overlay";
 import { Screen } from "../ui/screen";
 import { Skeleton } from "../ui/skeleton";
 
@@ -35,6 +36,9 @@ export function PhotoGrid({ access, onDone }: Props) {
   const [chosen, setChosen] = useState<ReadonlyMap<string, LibraryPhoto>>(new Map());
   const { rows, error, loadMore } = usePages(listPhotos, grants);
   const columns = Math.max(3, Math.floor(Math.min(useWindowDimensions().width, 1080) / 120));
+
+  // Not a native modal, which would hide an offer that comes in meanwhile.
+  useOverlay(() => onDone([]));
 
   const toggle = (photo: LibraryPhoto) => {
     haptics.select();
@@ -52,12 +56,7 @@ export function PhotoGrid({ access, onDone }: Props) {
   const count = countItems(chosen.size);
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onDone([])}
-    >
+    <View aria-modal className="absolute inset-0">
       <Screen
         wide
         scroll={false}
@@ -97,7 +96,7 @@ export function PhotoGrid({ access, onDone }: Props) {
           />
         )}
       </Screen>
-    </Modal>
+    </View>
   );
 }
 

@@ -5,23 +5,27 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Copy from "lucide-react-native/icons/copy";
+import Folder from "lucide-react-native/icons/folder";
+import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useLoaded } from "@/hooks/use-loaded";
 import { formatMoment } from "@/i18n/dates";
 import { describeError, describeFailure, describeLoad } from "@/i18n/wording";
 import { api } from "@/stores/app-store";
 import { copyText, MessageText } from "../message-text";
+import { Badge } from "../ui/badge";
 import { IconButton } from "../ui/button";
 import { Card } from "../ui/card";
-import { Icon } from "../ui/icon";
+import { Icon, IconTile } from "../ui/icon";
 import { Progress } from "../ui/progress";
 import { Text } from "../ui/text";
 import { type DropProps, SaveDrop, Withdraw } from "./drop-actions";
 import { isPicture, RoomThumbnail } from "./room-thumbnail";
 
 const TILES = 4;
+const TILE_GAP = 6;
 
-export function dropName({ drop }: DropProps): string {
+function dropName({ drop }: DropProps): string {
   const title = safeText(drop.title);
   const tops = new Set(drop.preview.map(({ path }) => path.split("/", 1)[0]));
   const more = drop.itemCount - 1;
@@ -53,31 +57,59 @@ export function DropCard({ room, drop }: DropProps) {
 }
 
 function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
+  const [width, setWidth] = useState(0);
   const name = dropName({ room, drop });
-  const isGallery = items.length > 1 && items.some(isPicture);
-  const tiles = items.slice(0, isGallery ? TILES : 1);
+  const [first] = items;
+  const tiles = items.slice(0, TILES);
   const more = drop.itemCount - drop.unavailable.length - tiles.length;
+  const size = Math.floor((width - (TILES - 1) * TILE_GAP) / TILES);
   return (
     <Pressable
       role="button"
       aria-label={t`Show ${name}`}
       disabled={room.status === "ended"}
       onPress={() => router.push(`/room/${room.id}/${drop.id}`)}
-      className="min-h-11 flex-row items-center gap-1.5 rounded-lg active:opacity-70"
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+      }
+      className="min-h-11 flex-row items-center rounded-lg active:opacity-70"
+      style={{ gap: TILE_GAP }}
     >
-      {tiles.map((item) => (
-        <RoomThumbnail
-          key={item.index}
-          roomId={room.id}
-          drop={drop}
-          item={item}
-          size={isPicture(item) || isGallery ? 56 : 44}
-        />
-      ))}
-      <Text numberOfLines={2} tone={isGallery ? "neutral" : "plain"} className="flex-1 pl-1">
-        {isGallery ? more > 0 && `+${more}` : name}
-      </Text>
-      <Icon as={ChevronRight} color="secondary" />
+      {tiles.length > 1 && tiles.some(isPicture) ? (
+        <>
+          {tiles.map((item) => (
+            <RoomThumbnail
+              key={item.index}
+              roomId={room.id}
+              drop={drop}
+              item={item}
+              size={Math.max(size, 44)}
+            />
+          ))}
+          {more > 0 && (
+            <View className="absolute right-1.5 bottom-1.5">
+              <Badge label={`+${more}`} />
+            </View>
+          )}
+        </>
+      ) : (
+        <>
+          {first && !first.path.includes("/") ? (
+            <RoomThumbnail
+              roomId={room.id}
+              drop={drop}
+              item={first}
+              size={isPicture(first) ? Math.max(size, 44) : 44}
+            />
+          ) : (
+            <IconTile icon={Folder} size={44} />
+          )}
+          <Text numberOfLines={2} className="flex-1 pl-1">
+            {name}
+          </Text>
+          <Icon as={ChevronRight} color="secondary" />
+        </>
+      )}
     </Pressable>
   );
 }

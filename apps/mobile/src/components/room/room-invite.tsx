@@ -27,7 +27,7 @@ export function RoomInvite({ room }: { room: Room }) {
       {isShown && !room.locked && (
         <Invitation
           invite={room.invite}
-          hint={t`Use any camera on the same Wi-Fi, or type this into a browser`}
+          hint={t`Join the same Wi-Fi, then scan or type this in a browser`}
         >
           {room.expiresAt !== null && <Expiry at={room.expiresAt} />}
         </Invitation>

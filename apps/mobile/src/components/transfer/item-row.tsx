@@ -1,7 +1,7 @@
 import type { Transfer, TransferItem } from "@dfs/core/api/transfers";
 import { safeText } from "@dfs/core/util/safe-text";
 import { formatSize, percentOf } from "@dfs/view/format";
-import { hasEnded, ITEM_STATUS } from "@dfs/view/status";
+import { hasEnded, ITEM_STATUS, TRANSFER_STATUS } from "@dfs/view/status";
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -73,7 +73,11 @@ export function ItemRow({ item, transfer, ticks }: Props) {
       className="border-border border-b"
       onPress={canOpen ? () => router.push(`/file/${item.id}`) : undefined}
       trailing={
-        <Text variant="meta" tone={wasLeft ? "neutral" : tone} className="font-semibold">
+        <Text
+          variant="meta"
+          tone={wasLeft || isMoving ? "neutral" : tone}
+          className="font-semibold"
+        >
           {wasLeft ? t`Not sent` : isMoving ? `${percent}%` : translate(word)}
         </Text>
       }
@@ -87,7 +91,12 @@ export function ItemRow({ item, transfer, ticks }: Props) {
           )}
           {isMoving && (
             <View className="pt-1">
-              <Progress percent={percent} label={sentAs} height={4} />
+              <Progress
+                percent={percent}
+                label={sentAs}
+                height={4}
+                tone={TRANSFER_STATUS[transfer.status].tone}
+              />
             </View>
           )}
         </>

@@ -33,7 +33,7 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
   if (canRetry) {
     return (
       <Actions>
-        {acceptedAt !== null && cancelButton}
+        {cancelButton}
         <Button
           className="flex-1"
           icon={RotateCw}

@@ -5,6 +5,7 @@ import { createPrompt, usePrompt } from "@/stores/prompt";
 import { cn } from "@/theme/classes";
 import { Button } from "./button";
 import { DIALOG_BOX, DIALOG_LAYER, useDialogFrame } from "./dialog";
+import { useOverlay } from "./overlay";
 import { Text } from "./text";
 
 interface Confirmation {
@@ -24,8 +25,12 @@ export const confirm = prompt.ask;
 
 export function ConfirmHost() {
   const pending = usePrompt(prompt);
+  return pending && <ConfirmDialog {...pending} />;
+}
+
+function ConfirmDialog({ title, message, action, cancel, danger }: Confirmation) {
+  useOverlay();
   const frame = useDialogFrame(400);
-  if (!pending) return null;
   return (
     <Primitive.Root open onOpenChange={() => prompt.answer(false)} style={{ position: "absolute" }}>
       <Primitive.Portal>
@@ -34,23 +39,23 @@ export function ConfirmHost() {
             <View className={DIALOG_BOX} style={frame}>
               <View className="gap-1">
                 <Primitive.Title>
-                  <Text variant="heading">{pending.title}</Text>
+                  <Text variant="heading">{title}</Text>
                 </Primitive.Title>
                 <Primitive.Description>
-                  <Text tone="neutral">{pending.message}</Text>
+                  <Text tone="neutral">{message}</Text>
                 </Primitive.Description>
               </View>
               <View className="flex-row gap-2.5">
                 <Button
                   variant="outline"
                   className="flex-1"
-                  label={pending.cancel ?? t`Cancel`}
+                  label={cancel ?? t`Cancel`}
                   onPress={() => prompt.answer(false)}
                 />
                 <Button
-                  variant={pending.danger ? "danger" : "primary"}
+                  variant={danger ? "danger" : "primary"}
                   className="flex-1"
-                  label={pending.action}
+                  label={action}
                   onPress={() => prompt.answer(true)}
                 />
               </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOverlay } from "./overlay";
 import { Text } from "./text";
 
 interface Props {
@@ -36,6 +37,7 @@ export const DIALOG_BOX = "shrink gap-4 rounded-2xl border border-border bg-page
 /** Open for as long as it is rendered. */
 export function Dialog(props: Props) {
   const { title, message, badge, onClose, footer, scroll = true, children } = props;
+  useOverlay();
   const frame = useDialogFrame(props.maxWidth ?? 420);
   return (
     <Primitive.Root open onOpenChange={() => onClose?.()} style={styles.anchor}>

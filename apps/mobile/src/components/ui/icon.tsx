@@ -37,7 +37,7 @@ export function IconTile({ icon, tone = "neutral", size = 40, round }: IconTileP
       )}
       style={{ width: size, height: size }}
     >
-      <Icon as={icon} size={Math.round(size * 0.47)} color={inkOf(tone)} />
+      <Icon as={icon} size={Math.min(28, Math.round(size * 0.47))} color={inkOf(tone)} />
     </View>
   );
 }

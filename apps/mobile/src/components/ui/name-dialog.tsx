@@ -33,7 +33,8 @@ export function NameDialog({ title, label, name, hint, onSave, onClose }: Props)
     >
       <Field
         label={label ?? t`Name`}
-        value={typed}
+        // A dialog renders a step late on phones, and a controlled field would then drop letters.
+        defaultValue={name}
         onChangeText={setTyped}
         onSubmitEditing={save}
         maxLength={LIMITS.deviceNameLength}

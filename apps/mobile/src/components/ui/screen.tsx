@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -114,7 +114,12 @@ export function Columns({ left, right, className }: ColumnsProps) {
   );
 }
 
-/** The buttons of a footer or dialog: equal halves on phones, at the end on wide screens. */
+/** The buttons of a footer: equal parts on phones, at the end on wide screens. */
 export function Actions({ children }: { children: ReactNode }) {
-  return <View className={cn("flex-row gap-2.5", useWide() && "w-100 self-end")}>{children}</View>;
+  const width = 200 * Children.toArray(children).length;
+  return (
+    <View className="flex-row gap-2.5" style={useWide() && { width, alignSelf: "flex-end" }}>
+      {children}
+    </View>
+  );
 }

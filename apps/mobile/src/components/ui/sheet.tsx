@@ -4,10 +4,11 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
-import { type ReactNode, useEffect, useId } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { type ReactNode, useId } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/use-colors";
+import { useOverlay } from "./overlay";
 import { Text } from "./text";
 
 export interface SheetProps {
@@ -26,14 +27,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const name = useId();
-
-  useEffect(() => {
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useOverlay(onClose);
 
   return (
     <Portal name={name}>

@@ -4,6 +4,7 @@ const style = {
   background: "var(--color-text)",
   color: "var(--color-page)",
   border: "none",
+  font: "600 14px/20px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
   borderRadius: 12,
 };
 

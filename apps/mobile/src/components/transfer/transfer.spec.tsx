@@ -1,0 +1,68 @@
+import * as format from "@dfs/view/format";
+import { screen, waitFor } from "@testing-library/react-native";
+import * as Burnt from "burnt";
+import { openApp, setUpScene, tap } from "@/testing/phone";
+
+const scene = setUpScene();
+
+async function offer(...picks) {
+  const { api } = scene.laptop;
+  const { self } = await scene.app.api.devices.nearby();
+  const draft = await api.drafts.create(picks);
+  return api.transfers.send(draft.id, self.id);
+}
+
+const file = (name) => {
+  scene.laptop.disk.put(`/${name}`, name);
+  return { uri: `/${name}`, name };
+};
+
+test("offers queue up, each with its countdown, and an unanswered one expires", async () => {
+  await openApp();
+  await screen.findByText("Kitchen laptop");
+  await offer(file("first.txt"));
+  await tap("Codes match");
+  await screen.findByText("first.txt");
+  await offer(file("second.txt"));
+  await screen.findByText("1 more is waiting");
+  expect(screen.getByText(/ left$/)).toBeVisible();
+
+  await tap("Decline");
+  await screen.findByText("second.txt");
+  await scene.world.clock.advance(61_000);
+  await waitFor(() => expect(screen.queryByText("Accept")).toBeNull());
+  expect(scene.phone.disk.tree("/inbox")).toEqual({});
+  expect(Burnt.toast).not.toHaveBeenCalled();
+});
+
+test("10,000 items render a screenful, and a tick redraws only the item that moved", async () => {
+  // Each row has its own size, which tells whose row was drawn.
+  const BIG = 8_000_000;
+  scene.laptop.disk.put("/many/0.bin", new Uint8Array(BIG));
+  for (let at = 1; at < 10_000; at += 1)
+    scene.laptop.disk.put(`/many/a${at}.bin`, "x".repeat(1 + (at % 100)));
+  await openApp();
+  await offer({ uri: "/many", name: "many" });
+  await screen.findByText(/^10,000 items/);
+  await screen.findByText("0.bin");
+  expect(screen.getAllByText(/\.bin$/).length).toBeLessThan(40);
+
+  scene.world.network.bytesPerMs = 2000;
+  const ticks = [];
+  scene.app.subscribe((event) => {
+    if (event.type === "progress" && event.progress.items.some(({ bytesDone }) => bytesDone > 0))
+      ticks.push(event.progress);
+  });
+  await tap("Accept");
+  await screen.findByText("Transferring");
+  await screen.findByText("a1.bin");
+  await waitFor(() => expect(ticks.length).toBeGreaterThan(0));
+  expect(screen.getAllByText(/\.bin$/).length).toBeLessThan(40);
+
+  const drawn = jest.spyOn(format, "percentOf");
+  const seen = ticks.length;
+  await waitFor(() => expect(ticks.length).toBeGreaterThan(seen + 1));
+  scene.isFrozen = true;
+  const sizesDrawn = new Set(drawn.mock.calls.map(([, total]) => total));
+  expect(sizesDrawn).toEqual(new Set([BIG, ticks[0].totalBytes]));
+});
