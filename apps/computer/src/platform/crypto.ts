@@ -1,7 +1,9 @@
 import nodeCrypto, { type CipherGCMTypes, type KeyObject } from "node:crypto";
 import type { AppCrypto } from "@dfs/core/ports/crypto";
 import { createNodeStyleCrypto } from "@dfs/core/ports/node-style-crypto";
+import { byteCount } from "@dfs/core/util/bytes";
 import { HashThread } from "./hash-thread";
+import { countBuffer } from "./spent-buffers";
 
 /** Smaller inputs are hashed sooner than another thread can answer. */
 const THREAD_MIN_BYTES = 512 * 1024;
@@ -30,6 +32,19 @@ export function createNodeCrypto(): AppCrypto {
   });
   return {
     ...inline,
+    createCipher(suite, key) {
+      const cipher = inline.createCipher(suite, key);
+      return {
+        seal(nonce, parts, ad) {
+          countBuffer(byteCount(parts));
+          return cipher.seal(nonce, parts, ad);
+        },
+        open(nonce, sealed, ad) {
+          countBuffer(sealed.length);
+          return cipher.open(nonce, sealed, ad);
+        },
+      };
+    },
     createHasher(expectedBytes) {
       if (expectedBytes < THREAD_MIN_BYTES) return inline.createHasher(expectedBytes);
       largeBytes += expectedBytes;

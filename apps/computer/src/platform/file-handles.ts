@@ -3,6 +3,7 @@ import { promisify } from "node:util";
 import { Failure } from "@dfs/core/failure";
 import type { FileReader, FileWriter } from "@dfs/core/ports/files";
 import { diskPath, readablePath } from "./disk-path";
+import { countBuffer } from "./spent-buffers";
 import { readFailure, writing } from "./system-error";
 
 /** Below this, a trip through the thread pool costs more than the call. Above it, work overlaps. */
@@ -59,6 +60,7 @@ async function readSome(fd: number, into: Uint8Array, position: number): Promise
 }
 
 async function readFully(file: Descriptor, offset: number, length: number): Promise<Uint8Array> {
+  countBuffer(length);
   const bytes = Buffer.allocUnsafeSlow(length);
   let filled = 0;
   while (filled < length) {
