@@ -69,7 +69,6 @@ export function FileActions({ file, onGone }: { file: LibraryFile; onGone: () =>
       {desktop && (
         <Button
           variant="outline"
-          className="flex-1"
           icon={ExternalLink}
           label={t`Open`}
           onPress={() => desktop.open(file.uri)}
