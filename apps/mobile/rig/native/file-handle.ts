@@ -1,4 +1,4 @@
-import { closeSync, fstatSync, read, write } from "node:fs";
+import { closeSync, fstatSync, read, readSync, write, writeSync } from "node:fs";
 import { promisify } from "node:util";
 
 const readAt = promisify(read);
@@ -55,9 +55,26 @@ export class FileHandle {
     });
   }
 
+  readBytesSync(length: number): Uint8Array {
+    this.expectIdle();
+    const bytes = new Uint8Array(length);
+    const bytesRead = readSync(this.descriptor, bytes, 0, length, this.position);
+    this.position += bytesRead;
+    return bytes.slice(0, bytesRead);
+  }
+
+  writeBytesSync(view: Uint8Array): void {
+    this.expectIdle();
+    for (let rest = new Uint8Array(view); rest.length > 0; ) {
+      const written = writeSync(this.descriptor, rest, 0, rest.length, this.position);
+      rest = rest.subarray(written);
+      this.position += written;
+    }
+  }
+
   close() {
     if (this.closed) return;
-    this.expectIdle();
+    if (this.busy) throw new Error("A file handle was closed during a call");
     this.closed = true;
     closeSync(this.descriptor);
   }
@@ -65,12 +82,12 @@ export class FileHandle {
   /** On a phone, calls that overlap run in any order, or block the JavaScript thread. */
   private expectIdle() {
     if (this.closed) throw new Error("file handle is closed");
+    if (this.isPipe) throw new Error("lseek failed: ESPIPE (Illegal seek)");
     if (this.busy) throw new Error("Two calls overlap on one file handle");
   }
 
   private async alone<Result>(work: () => Promise<Result>): Promise<Result> {
     this.expectIdle();
-    if (this.isPipe) throw new Error("lseek failed: ESPIPE (Illegal seek)");
     this.busy = true;
     try {
       return await work();

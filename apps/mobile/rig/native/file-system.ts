@@ -79,14 +79,13 @@ class FileSystemFile extends Entry {
     return fs.promises.copyFile(this.place.path, to.place.path, fs.constants.COPYFILE_EXCL);
   }
 
-  /** Looks first and renames later, so a rival in between is overwritten. */
-  async move(to: FileSystemFile) {
+  moveSync(to: FileSystemFile) {
     if (look(to.place.path)) throw new Error("Destination already exists");
     try {
-      await fs.promises.rename(this.place.path, to.place.path);
+      fs.renameSync(this.place.path, to.place.path);
     } catch (error) {
       if (Object(error).code !== "EXDEV") throw error;
-      await this.copy(to);
+      fs.copyFileSync(this.place.path, to.place.path);
       this.delete();
     }
   }

@@ -11,6 +11,12 @@ const OTHER: FileInfo = { ...FOLDER, kind: "other" };
 /** Uris whose last part is the path. Other providers use ids such as `1234`. */
 const ENDS_IN_PATH = /^(file:|content:\/\/com\.android\.externalstorage\.documents\/)/;
 
+export function reading<Result>(run: () => Result | Promise<Result>): Promise<Result> {
+  return inSlice(run).catch((error: unknown) => {
+    throw toFailure(error, "source-unreadable");
+  });
+}
+
 export function describeFile(file: NativeFile): FileInfo {
   return { kind: "file", size: file.size, modifiedAt: file.modificationTime || STARTED_AT };
 }
@@ -43,8 +49,8 @@ function namesOf(folder: NativeFolder, uris: string[]): string[] {
   return names;
 }
 
-export async function listFolder(uri: string): Promise<FolderEntry[]> {
-  try {
+export function listFolder(uri: string): Promise<FolderEntry[]> {
+  return reading(async () => {
     const folder = folderAt(uri);
     if (!folder.exists) throw new Failure("source-missing");
     const records = folder.listAsRecords();
@@ -58,7 +64,5 @@ export async function listFolder(uri: string): Promise<FolderEntry[]> {
       entries.push({ ...info, name: names[at] ?? "", uri: record.uri });
     }
     return entries;
-  } catch (error) {
-    throw toFailure(error, "source-unreadable");
-  }
+  });
 }

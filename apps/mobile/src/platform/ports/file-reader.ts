@@ -1,9 +1,8 @@
-import { Failure, toFailure } from "@dfs/core/failure";
+import { Failure } from "@dfs/core/failure";
 import type { FileReader } from "@dfs/core/ports/files";
 import type { FileHandle } from "expo-file-system";
-import { describeFile } from "./file-info";
-import type { NativeFile } from "./native-files";
-import { inSlice } from "./time-slice";
+import { describeFile, reading } from "./file-info";
+import { BLOCKING_BYTES, type NativeFile } from "./native-files";
 import { fileAt, removeIfThere } from "./uris";
 import { copyToCache } from "./working-copies";
 
@@ -13,7 +12,7 @@ const versionOf = (file: NativeFile) => `${file.size}:${file.modificationTime}`;
 function openSeekable(file: NativeFile): FileHandle | null {
   try {
     const handle = file.open("r");
-    if (handle.offset !== null) return handle;
+    if (typeof handle.offset === "number") return handle;
     handle.close();
   } catch {
     // Such a provider may refuse a descriptor outright, and still allow a copy.
@@ -33,14 +32,11 @@ async function open(uri: string): Promise<FileReader> {
     size: handle.size ?? file.size,
     modifiedAt: describeFile(file).modifiedAt,
     version,
-    async read(offset, length) {
-      try {
+    read: (offset, length) =>
+      reading(() => {
         handle.offset = offset;
-        return await handle.readBytes(length);
-      } catch (error) {
-        throw toFailure(error, "source-unreadable");
-      }
-    },
+        return length > BLOCKING_BYTES ? handle.readBytes(length) : handle.readBytesSync(length);
+      }),
     isUnchanged: async () => file.exists && versionOf(file) === version,
     async close() {
       handle.close();
@@ -49,8 +45,4 @@ async function open(uri: string): Promise<FileReader> {
   };
 }
 
-export function openReader(uri: string): Promise<FileReader> {
-  return inSlice(() => open(uri)).catch((error: unknown) => {
-    throw toFailure(error, "source-unreadable");
-  });
-}
+export const openReader = (uri: string) => reading(() => open(uri));

@@ -2,11 +2,10 @@ import { type Failure, toFailure } from "@dfs/core/failure";
 import { CHUNK_BYTES } from "@dfs/core/limits";
 import type { Files, FileWriter } from "@dfs/core/ports/files";
 import { toUtf8 } from "@dfs/core/util/bytes";
-import { ignore } from "@dfs/core/util/ignore";
 import { Platform } from "react-native";
-import { describe, listFolder } from "./file-info";
+import { describe, listFolder, reading } from "./file-info";
 import { openReader } from "./file-reader";
-import { fileSystem } from "./native-files";
+import { BLOCKING_BYTES, fileSystem } from "./native-files";
 import { inSlice } from "./time-slice";
 import {
   APP_FOLDERS,
@@ -33,31 +32,26 @@ function toWriteFailure(error: unknown, uri: string): Failure {
   return toFailure(error, isFull ? "no-space" : "write-failed");
 }
 
-async function change<Result>(uri: string, run: () => Result | Promise<Result>): Promise<Result> {
-  try {
-    return await run();
-  } catch (error) {
+function change<Result>(uri: string, run: () => Result | Promise<Result>): Promise<Result> {
+  return inSlice(run).catch((error: unknown) => {
     throw toWriteFailure(error, uri);
-  }
+  });
 }
 
-/** Android looks and then renames, on many threads, so two claims to one name must not overlap. */
-const claims = new Map<string, Promise<unknown>>();
-
-/** Runs something that creates `uri`. False if that failed because the name is taken. */
-async function claim(uri: string, create: () => void | Promise<void>): Promise<boolean> {
-  while (claims.has(uri)) await claims.get(uri);
-  const attempt = (async () => create())();
-  claims.set(uri, attempt.catch(ignore));
-  try {
-    await attempt;
-    return true;
-  } catch (error) {
-    if (describe(uri)) return false;
-    throw toWriteFailure(error, uri);
-  } finally {
-    claims.delete(uri);
-  }
+/**
+ * Runs something that creates `uri`. False if that failed because the name is taken. It must block:
+ * Android looks first and renames later, so two moves at once could overwrite each other.
+ */
+function claim(uri: string, create: () => void): Promise<boolean> {
+  return change(uri, () => {
+    try {
+      create();
+      return true;
+    } catch (error) {
+      if (describe(uri)) return false;
+      throw error;
+    }
+  });
 }
 
 function openWriter(uri: string): FileWriter {
@@ -69,7 +63,9 @@ function openWriter(uri: string): FileWriter {
     write: (offset, bytes) =>
       change(uri, () => {
         handle.offset = offset;
-        return handle.writeBytes(bytes);
+        return bytes.length > BLOCKING_BYTES
+          ? handle.writeBytes(bytes)
+          : handle.writeBytesSync(bytes);
       }),
     close: () => change(uri, () => handle.close()),
   };
@@ -77,21 +73,16 @@ function openWriter(uri: string): FileWriter {
 
 export const files: Files = {
   join: joinUri,
-  stat: (uri) =>
-    inSlice(() => describe(uri)).catch((error: unknown) => {
-      throw toFailure(error, "source-unreadable");
-    }),
+  stat: (uri) => reading(() => describe(uri)),
   list: listFolder,
   openReader,
-  openWriter: (uri) => change(uri, () => inSlice(() => openWriter(uri))),
-  makeFolder: (uri) => inSlice(() => claim(uri, () => folderAt(uri).create())),
+  openWriter: (uri) => change(uri, () => openWriter(uri)),
+  makeFolder: (uri) => claim(uri, () => folderAt(uri).create()),
   ensureFolder: (uri) => change(uri, () => createFolders(uri)),
-  move: (from, to) => claim(to, () => fileAt(from).move(fileAt(to))),
-  remove: (uri) => change(uri, () => inSlice(() => removeIfThere(uri))),
+  move: (from, to) => claim(to, () => fileAt(from).moveSync(fileAt(to))),
+  remove: (uri) => change(uri, () => removeIfThere(uri)),
   removeIfEmpty: (uri) =>
-    change(uri, async () => {
-      // Deleting is recursive, so nothing may be on its way in.
-      while (claims.size > 0) await Promise.all(claims.values());
+    change(uri, () => {
       const folder = folderAt(uri);
       if (folder.exists && folder.listAsRecords().length === 0) folder.delete();
     }),

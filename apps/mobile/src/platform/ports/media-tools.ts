@@ -45,7 +45,7 @@ async function place(encoding: Promise<string>, to: string): Promise<void> {
     throw toFailure(error, "unsupported-format");
   });
   try {
-    await fileAt(output).move(fileAt(to));
+    fileAt(output).moveSync(fileAt(to));
   } catch (error) {
     removeIfThere(output);
     throw toFailure(error, "write-failed");

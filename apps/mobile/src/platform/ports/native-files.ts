@@ -1,6 +1,9 @@
 import { requireNativeModule } from "expo";
 import type { FileHandle } from "expo-file-system";
 
+/** Up to this size, reading or writing in place is quicker than a trip to another thread. */
+export const BLOCKING_BYTES = 64 * 1024;
+
 export interface NativeFile {
   /** False for a folder. */
   readonly exists: boolean;
@@ -11,7 +14,7 @@ export interface NativeFile {
   delete(): void;
   open(mode: "r" | "rw"): FileHandle;
   copy(to: NativeFile): Promise<void>;
-  move(to: NativeFile): Promise<void>;
+  moveSync(to: NativeFile): void;
 }
 
 export interface NativeFolder {
