@@ -138,7 +138,7 @@ describe.concurrent("files on a real disk", () => {
   );
 });
 
-describe.concurrent.skipIf(!canMakeDisks)("a disk without room", () => {
+describe.skipIf(!canMakeDisks).concurrent("a disk without room", () => {
   test("takes the first of two 4 MiB offers with 6 MiB free", async ({ lab }) => {
     const { sender, receiver, receiving, send } = await listening(lab, {
       inbox: lab.disk(6 * MIB).path,

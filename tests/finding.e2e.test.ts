@@ -5,7 +5,7 @@ import { test } from "./support/test.ts";
 
 const HELLO = ["--text", "Hello"];
 
-describe.concurrent.skipIf(!canMakeNetworks)("finding the receiver", () => {
+describe.skipIf(!canMakeNetworks).concurrent("finding the receiver", () => {
   test("without multicast: a trusted device by name, a stranger by address", async ({ lab }) => {
     const { network, from, to, sender, receiver } = await onLan(lab);
     const strangerHost = network.addHost();

@@ -21,7 +21,7 @@ async function midway(lab, receiveArgs = ["--yes", "--once"]) {
 /** Headers add 5% on a shaped link. Starting again from nothing would add a third. */
 const expectResumed = (from) => expect(from.bytes().sent).toBeLessThan(SIZE * 1.25);
 
-describe.concurrent.skipIf(!canMakeNetworks)("an interrupted send", () => {
+describe.skipIf(!canMakeNetworks).concurrent("an interrupted send", () => {
   test.for([
     ["SIGKILL", null],
     ["SIGINT", 130],

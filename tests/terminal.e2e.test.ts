@@ -13,9 +13,9 @@ function atTerminal(lab, host, { data, name }, args) {
   return lab.spawn(script, { host, env: { NO_COLOR: "1", SHELL: "/bin/sh" } });
 }
 
-describe.concurrent.skipIf(!canMakeNetworks || !findProgram("script") || !findProgram("ps"))(
-  "at a terminal",
-  () => {
+describe
+  .skipIf(!canMakeNetworks || !findProgram("script") || !findProgram("ps"))
+  .concurrent("at a terminal", () => {
     test("a y that was typed before the code appeared confirms nothing", async ({ lab }) => {
       const host = lab.network().addHost();
       const receiver = lab.device("Kitchen laptop", { host });
@@ -58,5 +58,4 @@ describe.concurrent.skipIf(!canMakeNetworks || !findProgram("script") || !findPr
       expect(receiving.statuses.at(-1)).toBe("cancelled");
       expect(await hashTree(receiver.inbox)).toEqual({});
     });
-  },
-);
+  });
