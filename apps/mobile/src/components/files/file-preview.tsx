@@ -37,7 +37,13 @@ export function FilePreview({ file }: { file: LibraryFile }) {
     <View className="flex-1 overflow-hidden rounded-lg border border-border bg-quiet">
       {isPdf && <PdfView uri={previewUri(file)} title={name} onError={onError} />}
       {file.kind === "photo" && (
-        <FileImage file={file} alt={name} contentFit="contain" onError={onError} />
+        <FileImage
+          file={file}
+          accessible
+          accessibilityLabel={name}
+          contentFit="contain"
+          onError={onError}
+        />
       )}
       {file.kind === "video" && <Video uri={previewUri(file)} onError={onError} />}
     </View>

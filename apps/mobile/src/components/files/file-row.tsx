@@ -51,7 +51,12 @@ function Thumbnail({ file }: { file: LibraryFile }) {
   }
   return (
     <View aria-hidden className="h-12 w-12 overflow-hidden rounded-lg bg-quiet">
-      <FileImage file={file} alt="" contentFit="cover" onError={() => setUnreadable(file.id)} />
+      <FileImage
+        file={file}
+        accessibilityLabel=""
+        contentFit="cover"
+        onError={() => setUnreadable(file.id)}
+      />
     </View>
   );
 }

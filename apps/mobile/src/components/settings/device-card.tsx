@@ -12,15 +12,13 @@ import { Row } from "../ui/row";
 export function DeviceCard() {
   const self = useNearby((nearby) => nearby.self);
   const [isRenaming, setRenaming] = useState(false);
-  const shown = safeText(self.name);
   return (
     <>
       <Row
         card
         leading={<IconTile round icon={PLATFORM_ICON[self.platform]} tone="accent" size={56} />}
-        title={shown}
-        subtitle={t`The name that nearby devices see`}
-        label={t`Rename ${shown}`}
+        title={safeText(self.name)}
+        subtitle={t`Change the name that others see`}
         trailing={<Icon as={Pencil} color="secondary" />}
         onPress={() => setRenaming(true)}
       />

@@ -126,16 +126,16 @@ test("check 10: three files in Convert ask for Pro, and a purchase runs them and
 });
 
 test("a slow purchase takes no second tap, and a refused one changes nothing", async () => {
-  let refuse;
-  AsyncStorage.setItem.mockImplementationOnce(() => new Promise((_, reject) => (refuse = reject)));
+  const storing = Promise.withResolvers();
+  AsyncStorage.setItem.mockImplementationOnce(() => storing.promise);
   await openApp("/upgrade");
   await tap("Buy once, for life");
-  await waitFor(() => expect(refuse).toBeDefined());
+  await waitFor(() => expect(AsyncStorage.setItem).toHaveBeenCalled());
   expect(screen.getByRole("button", { name: "Buy once, for life" })).toBeBusy();
   for (const name of ["Buy once, for life", "Subscribe"])
     expect(screen.getByRole("button", { name })).toBeDisabled();
 
-  refuse(new Error("Refused"));
+  storing.reject(new Error("Refused"));
   await tap("Restore purchase");
   await waitFor(() => expect(Burnt.toast).toHaveBeenCalledTimes(2));
   expect(Burnt.toast.mock.calls.map(([{ title }]) => title)).toEqual([
