@@ -27,13 +27,13 @@ class Scene {
   readonly receiver: Device;
   private readonly video: Setting["video"];
 
-  constructor({ lab, program, video }: Setting, inbox?: string) {
+  constructor({ lab, program, video }: Setting, home?: string) {
     const network = lab.network();
     this.video = video;
     this.from = network.addHost();
     this.to = network.addHost();
     this.sender = lab.device("Study desktop", { host: this.from, program });
-    this.receiver = lab.device("Kitchen laptop", { host: this.to, program, inbox });
+    this.receiver = lab.device("Kitchen laptop", { host: this.to, program, home });
   }
 
   async start(): Promise<[Run, Run]> {
@@ -134,17 +134,21 @@ async function addressChanges(setting: Setting): Promise<string> {
 async function fullDisk(setting: Setting): Promise<string> {
   const { lab, video } = setting;
   const disk = lab.disk(video.bytes + 64 * MIB).path;
-  const scene = new Scene(setting, join(disk, "inbox"));
-  scene.from.shape(1000);
+  // The database is on that disk too, as on a phone or a laptop.
+  const scene = new Scene(setting, disk);
+  scene.from.shape(400);
   const [sending, receiving] = await scene.start();
   await sending.reached(video.bytes * 0.2, STUCK_MS);
+  scene.from.shape(10);
   const { bavail, bsize } = await statfs(disk);
   const filler = join(disk, "filler");
   // The transfer is writing too, so either may be the one that meets the end of the disk.
   await makeFile(filler, bavail * bsize).catch((error) => ok(error.code === "ENOSPC", error));
 
-  deepStrictEqual(await sending.exited, 1);
+  scene.from.shape(null);
+
   await Promise.all([sending, receiving].map((run) => run.printed(/Not enough storage/)));
+  deepStrictEqual(await sending.exited, 1);
   await rm(filler);
   return scene.finish(scene.send(), receiving);
 }

@@ -14,6 +14,8 @@ export interface DeviceOptions {
   /** Without one, the device binds to loopback. */
   host?: Host;
   program?: string[];
+  /** Holds the data folder and, unless that is given, the inbox. */
+  home?: string;
   inbox?: string;
   env?: Record<string, string>;
 }
@@ -35,7 +37,7 @@ export class Device {
   private readonly options: DeviceOptions;
 
   constructor(lab: Lab, name: string, options: DeviceOptions) {
-    const home = lab.folder();
+    const home = options.home ?? lab.folder();
     this.lab = lab;
     this.options = options;
     this.name = name;
