@@ -4,7 +4,7 @@ import { byteCount, NO_BYTES, viewOf } from "../util/bytes";
 const HEADER_BYTES = 8;
 
 /** The most that a peer may send at once before it is admitted. */
-export const SMALL_FRAME_BYTES = 16 * 1024;
+const SMALL_FRAME_BYTES = 16 * 1024;
 
 /**
  * The length stands twice, once inverted: a damaged length would otherwise leave the reader

@@ -19,7 +19,7 @@ import { parseInput } from "./message";
 import { NoiseHandshake } from "./noise";
 import { parseJson, RecordKeys } from "./records";
 
-export const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 1;
 
 const MAGIC = toUtf8("DFS");
 const GREETING = concatBytes([MAGIC, Uint8Array.of(PROTOCOL_VERSION)]);

@@ -1,6 +1,5 @@
 import type { Lane } from "../channel/lane";
 import { Failure } from "../failure";
-import { CHUNK_BYTES } from "../limits";
 import type { Crypto } from "../ports/crypto";
 import { NO_BYTES } from "../util/bytes";
 import { ignore } from "../util/ignore";
@@ -20,6 +19,7 @@ export interface Request {
 export interface ReadingServices {
   crypto: Crypto;
   source: ItemSource;
+  chunkBytes: number;
   growth: GrowthAllowance;
   /** The hashes of items under way, by index, with the version of the source that they cover. */
   hashes: Map<number, { hash: RunningHash; version: string }>;
@@ -33,6 +33,7 @@ export class ItemReading {
   private constructor(
     readonly reader: ItemReader,
     private readonly hash: RunningHash | undefined,
+    private readonly chunkBytes: number,
     /** Where the next chunk starts. */
     public at: number,
   ) {}
@@ -58,7 +59,7 @@ export class ItemReading {
       hash = new RunningHash(crypto, reader.size);
       hashes.set(index, { hash, version: reader.version });
     }
-    const reading = new ItemReading(reader, hash, start);
+    const reading = new ItemReading(reader, hash, services.chunkBytes, start);
     reading.readAhead(start > 0 ? reading.readAfterPrefix(lane) : reading.read(start));
     return reading;
   }
@@ -102,7 +103,7 @@ export class ItemReading {
   }
 
   private async read(at: number): Promise<Uint8Array> {
-    const length = Math.min(CHUNK_BYTES, this.reader.size - at);
+    const length = Math.min(this.chunkBytes, this.reader.size - at);
     const bytes = length > 0 ? await this.reader.read(at, length) : NO_BYTES;
     if (bytes.length !== length) throw new Failure("source-changed");
     if (at + length === this.reader.size) {

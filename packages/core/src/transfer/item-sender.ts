@@ -20,6 +20,8 @@ export interface ItemSenderOptions {
   source: ItemSource;
   /** With this, the items follow the receiver's reports. Without it they stay untouched. */
   onChange?(item: Item): void;
+  /** Less than a chunk saves memory where many lanes run at once. */
+  chunkBytes?: number;
 }
 
 /** The state of one lane. */
@@ -44,8 +46,14 @@ export class ItemSender {
     private readonly items: readonly Item[],
     private readonly options: ItemSenderOptions,
   ) {
-    const { crypto, source } = options;
-    this.services = { crypto, source, growth: new GrowthAllowance(items), hashes: new Map() };
+    const { crypto, source, chunkBytes = CHUNK_BYTES } = options;
+    this.services = {
+      crypto,
+      source,
+      chunkBytes,
+      growth: new GrowthAllowance(items),
+      hashes: new Map(),
+    };
   }
 
   /** Serves until the lane closes. Call it again, with a new lane, to resume. */
@@ -117,15 +125,16 @@ export class ItemSender {
 
   private async pump(run: Run): Promise<void> {
     const { lane, requests } = run;
+    const { chunkBytes } = this.services;
     const ahead: { item: Item; bytes: number; reading: Promise<ItemReading> }[] = [];
     let aheadBytes = 0;
     let taken = 0;
 
     while (lane.isOpen) {
       for (let request = requests[taken]; request; request = requests[++taken]) {
-        if (ahead.length === OPEN_AHEAD || aheadBytes > CHUNK_BYTES) break;
+        if (ahead.length === OPEN_AHEAD || aheadBytes > chunkBytes) break;
         const reading = ItemReading.open(this.services, request, lane);
-        const bytes = Math.min(request.item.size, CHUNK_BYTES);
+        const bytes = Math.min(request.item.size, chunkBytes);
         reading.catch(ignore);
         ahead.push({ item: request.item, bytes, reading });
         aheadBytes += bytes;
