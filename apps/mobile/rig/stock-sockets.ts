@@ -2,6 +2,10 @@ import { Failure } from "@dfs/core/failure";
 import type { Socket, SocketReader, Sockets } from "@dfs/core/ports/sockets";
 import { concatBytes } from "@dfs/core/util/bytes";
 import TcpSocket from "react-native-tcp-socket";
+import { deviceEvents } from "./handset";
+
+// The app's adapter would close the connections of a listener that it does not know.
+deviceEvents.removeAllListeners("connection");
 
 function wrap(stock: TcpSocket.Socket): Socket {
   const early: Uint8Array[] = [];

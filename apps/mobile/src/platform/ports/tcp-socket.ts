@@ -1,10 +1,10 @@
 import { Failure } from "@dfs/core/failure";
 import { CHUNK_BYTES } from "@dfs/core/limits";
 import type { Socket, SocketReader } from "@dfs/core/ports/sockets";
-import { concatBytes } from "@dfs/core/util/bytes";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import { tcp, tcpHandlers } from "./native-tcp";
 import { mustWait } from "./time-slice";
+import { asWholeBuffer } from "./whole-buffer";
 
 /** Native code reads on however far JavaScript is behind. No honest peer has this much under way. */
 const MAX_UNREAD_LENGTH = 16 * CHUNK_BYTES;
@@ -93,7 +93,7 @@ export function adoptSocket(id: number, remoteHost: string): Socket {
     write: (parts) =>
       new Promise((resolve, reject) => {
         if (state !== "open") return reject(new Failure("connection-lost"));
-        const bytes = concatBytes(parts);
+        const bytes = asWholeBuffer(...parts);
         // iOS drops an empty write without an answer.
         if (bytes.length === 0) return resolve();
         writes.push({ resolve, reject });
