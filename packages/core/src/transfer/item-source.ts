@@ -14,7 +14,7 @@ export interface ItemSource {
   open(item: Item, lane: Lane): Promise<ItemReader>;
 }
 
-export function textReader(text: string, modifiedAt: number): ItemReader {
+function textReader(text: string, modifiedAt: number): ItemReader {
   const bytes = toUtf8(text);
   return {
     size: bytes.length,

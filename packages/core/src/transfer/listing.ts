@@ -7,7 +7,7 @@ import { toUtf8 } from "../util/bytes";
 import type { SourceItem } from "./item";
 import { isPathTooLong, offeredName } from "./paths";
 
-export const TEXT_NAME = "Text.txt";
+const TEXT_NAME = "Text.txt";
 
 type ListedFiles = { stat: Files["stat"]; list: Files["list"] };
 
