@@ -1,8 +1,8 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, truncateSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect } from "vitest";
-import { hasBrowser, LabBrowser, onLan } from "./support/browser.ts";
-import { hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
+import { hasBrowser, LabBrowser, lanLink } from "./support/browser.ts";
+import { GIB, hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
 import { storedBytes, unzip } from "./support/guest-checks.ts";
 import { test } from "./support/test.ts";
 import { until } from "./support/until.ts";
@@ -144,9 +144,9 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page", () => {
     const path = await makeFile(join(lab.folder(), "plan.txt"), "Plan");
     const [host, browser] = await start(lab, [path]);
     const guest = await browser.newGuest();
-    await guest.open(onLan(host.url).slice(0, -8));
+    await guest.open(lanLink(host.url).slice(0, -8));
     await guest.sees("That is not a sharing link");
-    await guest.open(`${onLan(host.url).slice(0, -8)}AAAAAAAA`).catch(() => {});
+    await guest.open(`${lanLink(host.url).slice(0, -8)}AAAAAAAA`).catch(() => {});
     await guest.sees("This code is no longer valid");
     expect(await guest.text()).not.toContain("plan.txt");
 
@@ -161,6 +161,18 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page", () => {
     await host.run.kill("SIGINT");
     await guest.sees("The host ended this session");
     expect(await guest.page.evaluate(() => Object.values(sessionStorage).join(""))).toBe("");
+  });
+
+  test("a private tab is told at once that a file is too big for it", async ({ lab }) => {
+    const path = await makeFile(join(lab.folder(), "film.mp4"), 0);
+    truncateSync(path, 3 * GIB);
+    const [host, browser] = await start(lab, [path]);
+    const tap = await tapLink(lab, host.url);
+    const guest = await browser.newGuest({ isPrivate: true });
+    await guest.open(lanLink(tap.link));
+    await guest.press("Save all");
+    await guest.sees("Too big for this browser");
+    expect(tap.bytes.down).toBeLessThan(MIB);
   });
 
   test("it works without WebAssembly", async ({ lab }) => {

@@ -34,6 +34,8 @@ function chromium(
   return {
     executablePath: launcher,
     pipe: true,
+    // It would back shared memory with files on disk, as no user's browser does.
+    ignoreDefaultArgs: ["--disable-dev-shm-usage"],
     downloadBehavior: { policy: "allow", downloadPath: downloads },
     args: [
       "--no-sandbox",
@@ -106,13 +108,13 @@ export class LabBrowser {
   /** Opens a link in a new tab, and waits until it has been let in. */
   async join(link: string): Promise<Guest> {
     const guest = await this.newGuest();
-    await guest.open(onLan(link));
+    await guest.open(lanLink(link));
     await guest.joined();
     return guest;
   }
 }
 
 /** The link as another device on the network would have it. */
-export function onLan(link: string): string {
+export function lanLink(link: string): string {
   return link.replace("127.0.0.1", LAN_NAME);
 }

@@ -82,6 +82,16 @@ export class Guest {
     await chooser.accept([path]);
   }
 
+  /** Chromium only. */
+  async dropFromDesktop(paths: string[]): Promise<void> {
+    await this.page.bringToFront();
+    const session = await this.page.createCDPSession();
+    const data = { items: [], files: paths, dragOperationsMask: 1 };
+    for (const type of ["dragEnter", "dragOver", "drop"] as const) {
+      await session.send("Input.dispatchDragEvent", { type, x: 200, y: 200, data });
+    }
+  }
+
   async sendText(text: string): Promise<void> {
     await this.press("Send text");
     await this.page.locator("textarea").fill(text);

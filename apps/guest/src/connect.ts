@@ -4,6 +4,7 @@ import { createRoomClient } from "@dfs/core/hosting/member/client";
 import { deviceName } from "./platform/browser";
 import { browserClock as clock } from "./platform/clock";
 import { browserCrypto as crypto } from "./platform/crypto";
+import { browserFetch } from "./platform/fetch";
 import { keepJournals } from "./spool/journal";
 import { TabSession } from "./stores/session";
 import { createStores, type Stores } from "./stores/stores";
@@ -13,7 +14,7 @@ export function connect(): Stores {
   const { ticket } = parseRoomLink(`host/${location.hash}`);
   const session = new TabSession(ticket);
   const client = createRoomClient({
-    dial: () => dialOverHttp({ fetch: (path, init) => fetch(path, init), crypto, clock }),
+    dial: () => dialOverHttp({ fetch: browserFetch, crypto, clock }),
     crypto,
     clock,
     suite: "ChaChaPoly",

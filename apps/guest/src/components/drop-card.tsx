@@ -84,7 +84,7 @@ function Preview({ source }: { source: Signal<Drop> }) {
   const rows = items.filter((item) => !isPicture(item) && !item.isClip).slice(0, MAX_ROWS);
   const count = drop.itemCount - drop.unavailable.length;
   const isFolder = first?.path.includes("/");
-  const hidden = count - pictures.length - rows.length;
+  const hidden = count - pictures.length - rows.length - items.filter((item) => item.isClip).length;
   const isAlbum = !isFolder && rows.length === 0 && pictures.length > 0;
   const showAll = () => {
     sheet.value = { kind: "items", drop: source };

@@ -1,5 +1,6 @@
 import type { ItemKind } from "@dfs/core/api/transfers";
 import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
+import { pictureKindOf } from "@dfs/core/hosting/feed-items";
 import { baseName, folderName } from "@dfs/core/transfer/paths";
 import { safeText } from "@dfs/core/util/safe-text";
 import { formatSize } from "@dfs/view/format";
@@ -38,8 +39,7 @@ interface ItemProps {
   item: FeedItem;
 }
 
-export const isPicture = ({ type, kind, isClip }: FeedItem) =>
-  type === "file" && !isClip && (kind === "photo" || kind === "video");
+export const isPicture = (item: FeedItem) => pictureKindOf(item) !== undefined;
 
 /** The sender's thumbnail, or else an icon. */
 export function Picture({ drop, item }: ItemProps) {

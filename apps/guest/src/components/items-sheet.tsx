@@ -22,8 +22,10 @@ export function ItemsSheet({ source, onClose }: { source: Signal<Drop>; onClose(
   }, [room, source]);
 
   const gone = new Set(drop.unavailable);
-  const items = listed?.filter((item) => !gone.has(item.index)) ?? [];
-  const isGrid = items.every((item) => isPicture(item) || item.isClip);
+  // A live photo shows as its still.
+  const isPairedClip = (item: FeedItem) => item.isClip && !gone.has(item.index - 1);
+  const items = listed?.filter((item) => !gone.has(item.index) && !isPairedClip(item)) ?? [];
+  const isGrid = items.every(isPicture);
   const problem = isWithdrawn ? "withdrawn" : failure?.code;
   const canSave = !problem && items.length > 1 && drop.senderId !== room.selfId.value;
   return (

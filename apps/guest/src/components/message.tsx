@@ -19,13 +19,11 @@ export function Message({ drop, item }: { drop: Drop; item: FeedItem }) {
   const { client } = useStores().room;
   const [text, setText] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
-  const hasArrived = drop.status !== "arriving";
   useEffect(() => {
-    if (!hasArrived) return;
     client
       .text(drop.id, item.index)
       .then(setText, (error) => setProblem(FAILURE_WORDING[toFailure(error).code].title));
-  }, [client, drop.id, item.index, hasArrived]);
+  }, [client, drop.id, item.index]);
   return text === null ? <p class="message meta">{problem ?? "Loading…"}</p> : <Text text={text} />;
 }
 

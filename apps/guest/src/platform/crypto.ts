@@ -1,6 +1,8 @@
 import { Failure } from "@dfs/core/failure";
+import { CHUNK_BYTES } from "@dfs/core/limits";
 import { type Cipher, type Crypto, type Hasher, TAG_BYTES } from "@dfs/core/ports/crypto";
 import { concatBytes } from "@dfs/core/util/bytes";
+import { ignore } from "@dfs/core/util/ignore";
 import { x25519 } from "@noble/curves/ed25519.js";
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
@@ -8,6 +10,7 @@ import { randomBytes } from "@noble/hashes/utils.js";
 import { openInPlace, sealInPlace } from "./chacha";
 import { handOver } from "./hand-over";
 import { createScriptHasher } from "./script-hasher";
+import { SpareBuffers } from "./spare-buffers";
 import { createWorkerPool } from "./workers";
 
 /** Below this, the trip to a worker costs more than the work. */
@@ -18,6 +21,7 @@ const TAG_ROOM = new Uint8Array(TAG_BYTES);
 
 const nextCipherWorker = createWorkerPool(2);
 const nextHashWorker = createWorkerPool(2);
+const chunkBuffers = new SpareBuffers(CHUNK_BYTES);
 let hasherCount = 0;
 
 function createChaCha(key: Uint8Array): Cipher {
@@ -43,7 +47,11 @@ function createWorkerHasher(): Hasher {
   const waiting: Promise<void>[] = [];
   return {
     update(bytes) {
-      waiting.push(worker.hash(id, handOver(bytes.slice())));
+      waiting.push(
+        bytes.length === CHUNK_BYTES
+          ? worker.hash(id, handOver(chunkBuffers.fill([bytes]))).then(chunkBuffers.giveBack)
+          : worker.hash(id, handOver(bytes.slice())).then(ignore),
+      );
       return waiting.length > HASHES_AHEAD ? waiting.shift() : undefined;
     },
     digest: () => Promise.all(waiting).then(() => worker.digest(id)),

@@ -1,7 +1,7 @@
 import { Failure, toFailure } from "@dfs/core/failure";
-import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
+import type { Drop } from "@dfs/core/hosting/feed";
 import type { Job, RoomClient } from "@dfs/core/hosting/member/client-types";
-import { type Item, queueItem, titleOf, totalSize } from "@dfs/core/transfer/item";
+import { type Item, titleOf, totalSize } from "@dfs/core/transfer/item";
 import { baseName, localName } from "@dfs/core/transfer/paths";
 import { Tally } from "@dfs/core/transfer/tally";
 import { safeText } from "@dfs/core/util/safe-text";
@@ -21,12 +21,14 @@ const MAX_ZIP_ENTRIES = 65_535;
 export interface Wanted {
   drop: Drop;
   sender: string;
-  items: FeedItem[];
+  /** Names this fetch in the host's History, also after a reload. */
+  id: string;
+  indexes: number[];
+  /** Those items numbered from 0, and updated as they arrive. */
+  items: Item[];
 }
 
 interface Part extends Wanted {
-  /** `items` again, numbered from 0, as they arrive. */
-  arriving: Item[];
   tally: Tally;
   slotOf(item: Item): string;
 }
@@ -45,11 +47,11 @@ export class Save {
     private readonly spool: Spool,
     private readonly activity: Activity,
   ) {
-    this.parts = wanted.map((part) => {
-      const arriving = part.items.map(queueItem);
-      const slotOf = ({ index }: Item) => `${part.drop.number}/${part.items[index]?.index}`;
-      return { ...part, arriving, tally: new Tally(arriving), slotOf };
-    });
+    this.parts = wanted.map((part) => ({
+      ...part,
+      tally: new Tally(part.items),
+      slotOf: ({ index }) => `${part.drop.number}/${part.indexes[index]}`,
+    }));
     const [only, second] = this.items;
     const isWholeFolder = only?.path.includes("/") && wanted[0]?.drop.itemCount === 1;
     this.isZip = Boolean(second || only?.type === "folder" || isWholeFolder);
@@ -59,11 +61,11 @@ export class Save {
     activity.fileName.value = this.name;
   }
 
-  /** By drop number, the feed indexes that are in the file. */
+  /** For each drop, the feed indexes that are in the file. */
   get arrived(): [drop: Drop, indexes: number[]][] {
-    return this.parts.map(({ drop, items, arriving }) => [
+    return this.parts.map(({ drop, indexes, items }) => [
       drop,
-      items.filter((_, at) => arriving[at]?.status === "done").map((item) => item.index),
+      indexes.filter((_, at) => items[at]?.status === "done"),
     ]);
   }
 
@@ -96,22 +98,23 @@ export class Save {
   }
 
   private get items(): Item[] {
-    return this.parts.flatMap((part) => part.arriving);
+    return this.parts.flatMap((part) => part.items);
   }
 
   private stopIfCancelled(): void {
     if (this.isCancelled) throw new Failure("cancelled");
   }
 
-  private async fetch({ drop, items, arriving, tally, slotOf }: Part): Promise<void> {
-    for (const item of arriving) {
+  private async fetch({ id, drop, indexes, items, tally, slotOf }: Part): Promise<void> {
+    for (const item of items) {
       this.spool.resume(slotOf(item), item);
       tally.update(item);
     }
     const job = this.client.download({
+      id,
       dropId: drop.id,
-      indexes: items.map((item) => item.index),
-      items: arriving,
+      indexes,
+      items,
       sink: this.spool.sink(slotOf),
       onItem: (item) => tally.update(item),
     });
@@ -122,15 +125,15 @@ export class Save {
       // What arrived whole is still saved, even when the room closes meanwhile.
       const { code } = toFailure(error);
       if (this.isCancelled || code === "too-big-for-browser") throw error;
-      for (const item of arriving) if (item.status !== "done") item.errorCode ??= code;
+      for (const item of items) if (item.status !== "done") item.errorCode ??= code;
     }
   }
 
   private async entries(): Promise<ZipEntry[]> {
     const hasSenders = new Set(this.parts.map((part) => part.sender)).size > 1;
-    const groups = this.parts.map(({ sender, arriving, slotOf }) => ({
+    const groups = this.parts.map(({ sender, items, slotOf }) => ({
       folder: hasSenders ? sender : null,
-      items: arriving.filter((item) => item.status === "done"),
+      items: items.filter((item) => item.status === "done"),
       slotOf,
     }));
     const names = await zipNames(groups);

@@ -1,6 +1,7 @@
 import type { FilePick } from "@dfs/core/api/drafts";
 import { Failure } from "@dfs/core/failure";
 import type { FileInfo, FileReader, FolderEntry } from "@dfs/core/ports/files";
+import { createFileReader } from "./file-reader";
 
 /** A folder from the folder picker, which gives only its files and their paths. */
 type ListedFolder = Map<string, Node>;
@@ -65,22 +66,7 @@ export class PickedFiles {
   async openReader(uri: string): Promise<FileReader> {
     const file = this.fileAt(uri);
     if (!file) throw new Failure("source-missing");
-    return {
-      size: file.size,
-      modifiedAt: file.lastModified,
-      version: "",
-      async read(offset, length) {
-        try {
-          return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
-        } catch (error) {
-          const isGone = error instanceof DOMException && error.name === "NotFoundError";
-          throw new Failure(isGone ? "source-missing" : "source-unreadable", file.name);
-        }
-      },
-      // The browser refuses to read a file that changed after it was picked.
-      isUnchanged: async () => true,
-      close: async () => {},
-    };
+    return createFileReader(file);
   }
 
   private pick(name: string, node: Node): void {

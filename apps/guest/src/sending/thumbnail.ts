@@ -1,5 +1,4 @@
 import { ROOM_LIMITS } from "@dfs/core/hosting/limits";
-import { kindOf } from "@dfs/core/transfer/item-kind";
 
 const LONG_EDGE = 320;
 const QUALITIES = [0.75, 0.5, 0.25];
@@ -7,9 +6,10 @@ const QUALITIES = [0.75, 0.5, 0.25];
 const VIDEO_PATIENCE_MS = 3000;
 
 /** A small upright JPEG without metadata. Null where this browser cannot decode the file. */
-export async function makeThumbnail(file: File): Promise<Uint8Array | null> {
-  const kind = kindOf(file.name);
-  if (kind !== "photo" && kind !== "video") return null;
+export async function makeThumbnail(
+  file: File,
+  kind: "photo" | "video",
+): Promise<Uint8Array | null> {
   try {
     return await encode(await (kind === "photo" ? drawPhoto(file) : drawVideo(file)));
   } catch {

@@ -1,7 +1,8 @@
-import { concatBytes } from "@dfs/core/util/bytes";
+import { CHUNK_BYTES } from "@dfs/core/limits";
 import { ignore } from "@dfs/core/util/ignore";
 import type { Remote } from "comlink";
 import { handOver } from "../platform/hand-over";
+import { SpareBuffers } from "../platform/spare-buffers";
 import { type JobWorker, startWorker } from "../platform/workers";
 import type { JournalKey } from "../worker/journal-jobs";
 import type { WorkerJobs } from "../worker/main";
@@ -43,6 +44,7 @@ export class Journal {
   private bytes = 0;
   private nextNumber = 0;
   private readonly writes: Promise<void>[] = [];
+  private readonly buffers = new SpareBuffers(SEGMENT_BYTES + CHUNK_BYTES);
   private isClosed = false;
 
   constructor(private readonly key: JournalKey) {}
@@ -70,7 +72,7 @@ export class Journal {
     if (this.bytes < SEGMENT_BYTES) return;
 
     const { pieces, key } = this;
-    const body = concatBytes(this.chunks);
+    const body = this.buffers.fill(this.chunks);
     const number = this.nextNumber++;
     this.pieces = [];
     this.chunks = [];
@@ -78,7 +80,7 @@ export class Journal {
     const writing = inWorker(body.length, (jobs) =>
       jobs.putSegment(key, number, pieces, handOver(body)),
     );
-    this.writes.push(writing.catch(() => void this.remove()));
+    this.writes.push(writing.then(this.buffers.giveBack, () => void this.remove()));
     await this.writes.at(-SEGMENTS_IN_FLIGHT);
   }
 

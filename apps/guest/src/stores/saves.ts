@@ -1,7 +1,8 @@
 import { toFailure } from "@dfs/core/failure";
-import type { Drop } from "@dfs/core/hosting/feed";
+import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
+import { pickItems, withLivePairs } from "@dfs/core/hosting/feed-items";
 import { toUtf8 } from "@dfs/core/util/bytes";
-import { newId } from "@dfs/core/util/ids";
+import { newId, uuidFrom } from "@dfs/core/util/ids";
 import { computed, effect, signal, untracked } from "@preact/signals";
 import { browserCrypto } from "../platform/crypto";
 import { download } from "../saving/download";
@@ -133,7 +134,7 @@ export class SaveStore {
     this.setRunning([...this.running.value, { id, choices }]);
     for (const choice of choices) this.tried.add(choice.drop);
     try {
-      const wanted = await this.lookUp(choices);
+      const wanted = await this.lookUp(choices, id);
       if (!this.activities.list.value.includes(activity)) return;
       // Only the host tells a drop's id, so what this tab stores cannot open the journal.
       const seed = toUtf8(`dfs spool ${wanted[0]?.drop.id}`);
@@ -158,17 +159,21 @@ export class SaveStore {
     }
   }
 
-  private async lookUp(choices: Choice[]): Promise<Wanted[]> {
+  private async lookUp(choices: Choice[], saveId: string): Promise<Wanted[]> {
     const drops = new Map(this.room.feed.value.map(({ value }) => [value.number, value]));
     const lookUps = choices.map(async (choice) => {
       const drop = drops.get(choice.drop);
       if (!drop) return [];
-      const chosen = choice.indexes && new Set(choice.indexes);
+      // A drop that is taken back meanwhile must not spoil the rest.
+      const all = await this.room.client.items(drop.id).catch((): FeedItem[] => []);
+      const chosen = choice.indexes && new Set(withLivePairs(all, choice.indexes));
       const gone = new Set(drop.unavailable);
-      const items = (await this.room.client.items(drop.id)).filter(
-        ({ index }) => (chosen?.has(index) ?? true) && !gone.has(index),
-      );
-      return items.length > 0 ? [{ drop, items, sender: this.room.senderOf(drop) }] : [];
+      const indexes = [...all.keys()].filter((at) => (chosen?.has(at) ?? true) && !gone.has(at));
+      if (indexes.length === 0) return [];
+      const id = uuidFrom(browserCrypto.sha256(toUtf8(saveId + drop.id)));
+      return [
+        { id, drop, indexes, items: pickItems(all, indexes), sender: this.room.senderOf(drop) },
+      ];
     });
     return (await Promise.all(lookUps)).flat();
   }

@@ -1,7 +1,8 @@
 import type { Pick } from "@dfs/core/api/drafts";
 import { toFailure } from "@dfs/core/failure";
+import { pictureKindOf } from "@dfs/core/hosting/feed-items";
 import type { RoomClient } from "@dfs/core/hosting/member/client-types";
-import { type Item, queueItem, type SourceItem } from "@dfs/core/transfer/item";
+import { queueItem, type SourceItem } from "@dfs/core/transfer/item";
 import { pickedSource } from "@dfs/core/transfer/item-source";
 import { listPicks } from "@dfs/core/transfer/listing";
 import { Tally } from "@dfs/core/transfer/tally";
@@ -54,9 +55,10 @@ export class SendStore {
       id,
       items,
       source: pickedSource(files, picked),
-      async thumbnail({ index, type }: Item) {
-        const file = type === "file" && files.fileAt(picked[index]?.source ?? "");
-        return file ? makeThumbnail(file) : null;
+      async thumbnail(item) {
+        const kind = pictureKindOf(item);
+        const file = files.fileAt(picked[item.index]?.source ?? "");
+        return kind && file ? makeThumbnail(file, kind) : null;
       },
       onItem: (item) => tally.update(item),
     });

@@ -217,9 +217,6 @@
 }
 
 @media (prefers-reduced-motion: no-preference) {
-  .bar::-webkit-progress-value {
-    transition: width 0.2s linear;
-  }
   .switch input {
     transition: background 0.15s;
   }

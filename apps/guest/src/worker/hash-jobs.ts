@@ -1,5 +1,6 @@
 import type { Hasher } from "@dfs/core/ports/crypto";
 import { createSHA256 } from "hash-wasm";
+import { handOver } from "../platform/hand-over";
 import { createScriptHasher } from "../platform/script-hasher";
 
 type Running = Pick<Hasher, "update" | "digest">;
@@ -19,8 +20,10 @@ function hasherFor(id: number): Promise<Running> {
 }
 
 export const hashJobs = {
-  async hash(id: number, bytes: Uint8Array): Promise<void> {
+  /** Returns the bytes, so that their buffer can be used again. */
+  async hash(id: number, bytes: Uint8Array): Promise<Uint8Array> {
     (await hasherFor(id)).update(bytes);
+    return handOver(bytes);
   },
 
   async digest(id: number): Promise<string> {

@@ -3,6 +3,7 @@ import { chacha12, chacha20poly1305 } from "@noble/ciphers/chacha.js";
 import { randomBytes } from "@noble/hashes/utils.js";
 import { transfer } from "comlink";
 import { type DBSchema, type IDBPDatabase, openDB } from "idb";
+import { handOver } from "../platform/hand-over";
 import type { Piece } from "../spool/piece";
 
 /** `name` is all that is stored in the clear. */
@@ -46,6 +47,7 @@ export const journalJobs = {
       durability: "relaxed",
     });
     await Promise.all([writing.store.put(value, [key.name, number]), writing.done]);
+    return handOver(bytes);
   },
 
   async getSegment(key: JournalKey, number: number) {

@@ -2,9 +2,10 @@ import { expose } from "comlink";
 import { cipherJobs } from "./cipher-jobs";
 import { hashJobs } from "./hash-jobs";
 import { journalJobs } from "./journal-jobs";
+import { postJobs } from "./post-jobs";
 import { zipJobs } from "./zip-jobs";
 
-const jobs = { ...cipherJobs, ...hashJobs, ...journalJobs, ...zipJobs };
+const jobs = { ...cipherJobs, ...hashJobs, ...journalJobs, ...postJobs, ...zipJobs };
 
 export type WorkerJobs = typeof jobs;
 
