@@ -1,32 +1,9 @@
 import { join } from "node:path";
-import jsQR from "jsqr";
-import { PNG } from "pngjs";
 import { describe, expect } from "vitest";
 import { hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
 import { test } from "./support/test.ts";
-import { type AppWindow, canOpenWindows, openTwoWindows } from "./support/window.ts";
-
-/** Reads the code from the screen's pixels, as a camera would. */
-async function scan({ page }: AppWindow): Promise<string> {
-  const { data, width, height } = PNG.sync.read(
-    await page.getByRole("img", { name: "QR code" }).screenshot(),
-  );
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data ?? "";
-}
-
-async function enter(window: AppWindow, link: string) {
-  await window.goHome();
-  await window.press("Group Room");
-  await window.field("Room link or address").fill(link);
-  await window.press("Join");
-}
-
-async function drop(window: AppWindow, path: string) {
-  await window.press("Add items");
-  await window.choose(path);
-  await window.press("Send");
-  await window.button("Add items").waitFor();
-}
+import { canOpenWindows, openTwoWindows } from "./support/window.ts";
+import { drop, enter, scan } from "./support/window-rooms.ts";
 
 describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
   test("a room shares both ways, and its host can withdraw, lock, remove and close", async ({

@@ -51,7 +51,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
-    "expo-router",
+    // The window is served from this computer, so loading screens one by one only makes them blink.
+    ["expo-router", { asyncRoutes: false }],
     "expo-localization",
     "react-native-quick-crypto",
     "./plugins/with-gradle-memory",

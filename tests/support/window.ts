@@ -19,7 +19,7 @@ export const canOpenWindows =
   findProgram("chromium") !== null && existsSync(join(SCREENS, "index.html"));
 
 export const PHONE_SIZE = { width: 390, height: 844 };
-export const WIDE_SIZE = { width: 1180, height: 760 };
+const WIDE_SIZE = { width: 1180, height: 760 };
 
 export interface WindowOptions {
   /** Without one, the window binds to loopback. */
@@ -88,7 +88,8 @@ export class AppWindow {
   }
 
   button(name: string | RegExp): Locator {
-    return this.page.getByRole("button", { name, exact: true }).first();
+    const usable = this.page.locator("*:not([inert] *)");
+    return this.page.getByRole("button", { name, exact: true }).and(usable).first();
   }
 
   field(name: string): Locator {

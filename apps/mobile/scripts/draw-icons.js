@@ -9,7 +9,7 @@ function mark(scale) {
   return `<g transform="translate(50 50) scale(${scale}) translate(-51 -50)" fill="none" stroke="#fff"
       stroke-width="6" stroke-linecap="round" stroke-linejoin="round">
     <path d="M41 31h-9a7 7 0 0 0-7 7v33a7 7 0 0 0 7 7h27a7 7 0 0 0 7-7V60" />
-    <path d="M38 65h15M54 34a13 13 0 0 1 13 13M54 22a25 25 0 0 1 25 25" />
+    <path d="M54 34a13 13 0 0 1 13 13M54 22a25 25 0 0 1 25 25" />
     <circle cx="54.5" cy="46.5" r="3.5" fill="#fff" stroke="none" />
   </g>`;
 }

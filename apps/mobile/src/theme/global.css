@@ -35,38 +35,38 @@
   }
 }
 
-/* Tailwind's own text sizes pass the line height through a variable, which phones read as a ratio. */
+/* Phones take a line height only as a ratio that comes through a variable. */
 @utility type-display {
   font-size: 30px;
-  line-height: 36px;
+  line-height: var(--tw-leading, 1.2);
 }
 
 @utility type-title {
   font-size: 20px;
-  line-height: 26px;
+  line-height: var(--tw-leading, 1.3);
 }
 
 @utility type-heading {
   font-size: 16px;
-  line-height: 22px;
+  line-height: var(--tw-leading, 1.375);
 }
 
 @utility type-section {
   font-size: 15px;
-  line-height: 20px;
+  line-height: var(--tw-leading, 1.3333);
 }
 
 @utility type-body {
   font-size: 14px;
-  line-height: 20px;
+  line-height: var(--tw-leading, 1.4286);
 }
 
 @utility type-support {
   font-size: 13px;
-  line-height: 18px;
+  line-height: var(--tw-leading, 1.3846);
 }
 
 @utility type-meta {
   font-size: 12px;
-  line-height: 16px;
+  line-height: var(--tw-leading, 1.3333);
 }

@@ -36,7 +36,7 @@ export default function Send() {
   const { canSend } = useSelectionTotal();
   const send = useSend();
   const name = target?.name;
-  const clear = <Button small variant="ghost" label={t`Clear`} onPress={clearSelection} />;
+  const clear = <Button small variant="link" label={t`Clear`} onPress={clearSelection} />;
   return (
     <Screen
       wide

@@ -78,7 +78,7 @@ export default function SendTo() {
         action={
           <Button
             small
-            variant="ghost"
+            variant="link"
             icon={Plus}
             label={t`Connect`}
             onPress={() => router.push("/connect")}

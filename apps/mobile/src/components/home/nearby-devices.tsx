@@ -17,7 +17,7 @@ export function NearbyDevices() {
       action={
         <Button
           small
-          variant="ghost"
+          variant="link"
           icon={Plus}
           label={t`Connect`}
           onPress={() => router.push("/connect")}

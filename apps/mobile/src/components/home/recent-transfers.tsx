@@ -31,7 +31,7 @@ export function RecentTransfers() {
     <Section
       title={t`Transfers`}
       action={
-        <Button small variant="ghost" label={t`History`} onPress={() => router.push("/history")} />
+        <Button small variant="link" label={t`History`} onPress={() => router.push("/history")} />
       }
     >
       {shown.map((transfer) => (

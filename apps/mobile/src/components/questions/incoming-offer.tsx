@@ -6,11 +6,12 @@ import Download from "lucide-react-native/icons/download";
 import Lock from "lucide-react-native/icons/lock";
 import { useWindowDimensions, View } from "react-native";
 import { usePages } from "@/hooks/use-pages";
-import { describeLoad } from "@/i18n/wording";
+import { describeError, describeLoad } from "@/i18n/wording";
 import { api } from "@/stores/app-store";
 import { ITEM_HEIGHT, ItemLine } from "../transfer/item-row";
 import { Dialog } from "../ui/dialog";
 import { Icon } from "../ui/icon";
+import { Notice } from "../ui/notice";
 import { Text } from "../ui/text";
 import { Answers, QuestionBadge, type QuestionOf } from "./question-parts";
 
@@ -24,7 +25,7 @@ export function IncomingOffer({ question, waiting }: Props) {
   const { transferId, itemCount, totalBytes } = question;
   const name = safeText(question.device.name);
   const pathname = usePathname();
-  const { rows, loadMore } = usePages(
+  const { rows, error, loadMore } = usePages(
     (page) => api().transfers.items(transferId, page),
     transferId,
   );
@@ -56,6 +57,7 @@ export function IncomingOffer({ question, waiting }: Props) {
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <ItemLine item={item} />}
           onEndReached={loadMore}
+          ListEmptyComponent={error ? <Notice tone="danger" {...describeError(error)} /> : null}
         />
       </View>
       <View className="flex-row items-center gap-1.5">

@@ -80,7 +80,7 @@ function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
           {tiles.map((item) => (
             <RoomThumbnail
               key={item.index}
-              roomId={room.id}
+              room={room}
               drop={drop}
               item={item}
               size={Math.max(size, 44)}
@@ -96,7 +96,7 @@ function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
         <>
           {first && !first.path.includes("/") ? (
             <RoomThumbnail
-              roomId={room.id}
+              room={room}
               drop={drop}
               item={first}
               size={isPicture(first) ? Math.max(size, 44) : 44}

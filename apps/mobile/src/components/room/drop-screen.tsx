@@ -73,7 +73,7 @@ function DropItem({ room, drop, item }: DropProps & { item: RoomItem }) {
     <View className="mb-2 gap-1">
       <Row
         card
-        leading={<RoomThumbnail roomId={room.id} drop={drop} item={item} size={56} />}
+        leading={<RoomThumbnail room={room} drop={drop} item={item} size={56} />}
         title={name}
         subtitle={facts.filter(Boolean).join(" · ")}
         onPress={fileId ? () => router.push(`/file/${fileId}`) : undefined}

@@ -26,7 +26,7 @@ export function Members({ room }: { room: Room }) {
   const toggle = (
     <Button
       small
-      variant="ghost"
+      variant="link"
       label={showsAll ? t`Show fewer` : t`Show all`}
       onPress={() => setShowsAll(!showsAll)}
     />

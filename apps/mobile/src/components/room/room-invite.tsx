@@ -17,7 +17,7 @@ export function RoomInvite({ room }: { room: Room }) {
         !room.locked && (
           <Button
             small
-            variant="ghost"
+            variant="link"
             label={isShown ? t`Hide code` : t`Show code`}
             onPress={() => setShown(!isShown)}
           />

@@ -1,4 +1,4 @@
-import type { RoomDrop } from "@dfs/core/hosting/api";
+import type { Room, RoomDrop } from "@dfs/core/hosting/api";
 import type { FeedItem } from "@dfs/core/hosting/feed";
 import { useLoaded } from "@/hooks/use-loaded";
 import { api } from "@/stores/app-store";
@@ -8,17 +8,18 @@ import { Thumbnail } from "../ui/thumbnail";
 export const isPicture = ({ kind }: FeedItem) => kind === "photo" || kind === "video";
 
 interface Props {
-  roomId: string;
+  room: Room;
   drop: RoomDrop;
   item: FeedItem;
   size?: number;
 }
 
 /** The picture that the sender made, once it has reached the host. */
-export function RoomThumbnail({ roomId, drop, item, size }: Props) {
+export function RoomThumbnail({ room, drop, item, size }: Props) {
   const isThere = isPicture(item) && item.index < drop.thumbnailsUpTo;
-  const { value } = useLoaded(`${drop.id} ${item.index} ${isThere}`, async () =>
-    isThere ? api().rooms.thumbnail(roomId, drop.id, item.index) : null,
+  const { value } = useLoaded(
+    `${drop.id} ${item.index} ${isThere} ${room.status === "open"}`,
+    async () => (isThere ? api().rooms.thumbnail(room.id, drop.id, item.index) : null),
   );
   return <Thumbnail uri={value} icon={itemIcon(item)} size={size} />;
 }

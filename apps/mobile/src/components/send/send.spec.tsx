@@ -74,6 +74,10 @@ test("the classes come out in pixels and theme colours on a phone", async () => 
     borderRadius: 12,
     backgroundColor: COLORS.light.accent.toLowerCase(),
   });
+  expect(screen.root.queryAll((node) => node.props.role === "main")[0]).toHaveStyle({
+    flexGrow: 1,
+    paddingTop: 0,
+  });
 });
 
 test("on iOS a live photo goes as its original still and clip, and the picker's copies are deleted", async () => {
@@ -149,7 +153,7 @@ test("a denied photo permission offers Settings, and says what Android's picker 
 
 test("a document goes under its display name, along with the clipboard, and Compress shrinks a video", async () => {
   scene.phone.disk.put("/provider/1234", "pages");
-  scene.phone.disk.put("/provider/5678", "a very long film");
+  scene.phone.disk.put("/provider/5678", "\0\0\0\x14ftypisom\0\0\0\0isom and a long film");
   const assets = [
     { uri: "/provider/1234", name: "a.pdf" },
     { uri: "/provider/5678", name: "b.mp4" },

@@ -30,13 +30,15 @@ export function TransferHeading({ transfer, note }: Props) {
   return (
     <View className="flex-row items-center gap-3">
       <IconTile icon={isOut ? ArrowUpRight : ArrowDownLeft} tone={isOut ? "accent" : "info"} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={1}>
-          {isOut ? t`To ${peer}` : t`From ${peer}`}
-        </Text>
-        {details ? <Text variant="meta">{details}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
+        <View className="shrink grow basis-34 gap-0.5">
+          <Text variant="label" numberOfLines={1}>
+            {isOut ? t`To ${peer}` : t`From ${peer}`}
+          </Text>
+          {details ? <Text variant="meta">{details}</Text> : null}
+        </View>
+        <Badge label={translate(word)} tone={tone} />
       </View>
-      <Badge label={translate(word)} tone={tone} />
     </View>
   );
 }

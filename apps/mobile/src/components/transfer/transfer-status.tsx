@@ -3,10 +3,11 @@ import { safeText } from "@dfs/core/util/safe-text";
 import { formatDuration, formatSize, formatSpeed, percentOf } from "@dfs/view/format";
 import { averageSpeed } from "@dfs/view/speed";
 import { hasEnded, TRANSFER_STATUS } from "@dfs/view/status";
+import { i18n } from "@lingui/core";
 import { t } from "@lingui/core/macro";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
-import { describeFailure } from "@/i18n/wording";
+import { countItems, describeFailure } from "@/i18n/wording";
 import { useProgress } from "@/stores/transfers-store";
 import { Spinner } from "../ui/button";
 import { Card, Divider } from "../ui/card";
@@ -55,6 +56,7 @@ function Meter({ transfer }: Props) {
   const { sentBytes, doneCount, pace } = useProgress(transfer);
   const percent = percentOf(sentBytes, totalBytes);
   const [sent, total] = [formatSize(sentBytes), formatSize(totalBytes)];
+  const [done, items] = [i18n.number(doneCount), countItems(itemCount)];
   const time = pace && formatDuration(pace.msLeft);
   return (
     <View className="gap-2">
@@ -69,10 +71,8 @@ function Meter({ transfer }: Props) {
         height={8}
       />
       <View className="flex-row justify-between gap-3">
-        <Text variant="meta" className="shrink">
-          {itemCount > 1
-            ? t`${sent} of ${total} · ${doneCount} of ${itemCount} items`
-            : t`${sent} of ${total}`}
+        <Text variant="meta" className="flex-1">
+          {itemCount > 1 ? t`${sent} of ${total} · ${done} of ${items}` : t`${sent} of ${total}`}
         </Text>
         {time && <Text variant="meta">{t`${time} left`}</Text>}
       </View>

@@ -37,7 +37,7 @@ test("offers queue up, each with its countdown, and an unanswered one expires", 
 
 test("10,000 items render a screenful, and a tick redraws only the item that moved", async () => {
   // Each row has its own size, which tells whose row was drawn.
-  const BIG = 8_000_000;
+  const BIG = 24_000_000;
   scene.laptop.disk.put("/many/0.bin", new Uint8Array(BIG));
   for (let at = 1; at < 10_000; at += 1)
     scene.laptop.disk.put(`/many/a${at}.bin`, "x".repeat(1 + (at % 100)));
@@ -47,7 +47,7 @@ test("10,000 items render a screenful, and a tick redraws only the item that mov
   await screen.findByText("0.bin");
   expect(screen.getAllByText(/\.bin$/).length).toBeLessThan(40);
 
-  scene.world.network.bytesPerMs = 2000;
+  scene.world.network.bytesPerMs = 1000;
   const ticks = [];
   scene.app.subscribe((event) => {
     if (event.type === "progress" && event.progress.items.some(({ bytesDone }) => bytesDone > 0))
@@ -62,7 +62,10 @@ test("10,000 items render a screenful, and a tick redraws only the item that mov
   const drawn = jest.spyOn(format, "percentOf");
   const seen = ticks.length;
   await waitFor(() => expect(ticks.length).toBeGreaterThan(seen + 1));
-  scene.isFrozen = true;
   const sizesDrawn = new Set(drawn.mock.calls.map(([, total]) => total));
   expect(sizesDrawn).toEqual(new Set([BIG, ticks[0].totalBytes]));
+
+  await tap("Cancel");
+  await tap("Cancel transfer");
+  await screen.findByText("Items that had fully arrived are kept.");
 });

@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable } from "react-native";
 import { cn } from "@/theme/classes";
 import { useColors } from "@/theme/use-colors";
 import { Icon, type LucideIcon } from "./icon";
+import { useOpenOverlays } from "./overlay";
 import { Text } from "./text";
 import { toastError } from "./toast";
 
@@ -13,6 +14,8 @@ const VARIANTS = {
   quiet: { box: "bg-quiet", text: "text-text", ink: "text" },
   danger: { box: "bg-danger", text: "text-on-danger", ink: "onDanger" },
   ghost: { box: "", text: "text-accent-text", ink: "accentText" },
+  /** At the end of a section's title, flush with the edge. */
+  link: { box: "pr-0", text: "text-accent-text", ink: "accentText" },
   muted: { box: "", text: "text-secondary", ink: "secondary" },
 } satisfies Record<string, { box: string; text: string; ink: ColorName }>;
 
@@ -27,17 +30,19 @@ interface Props {
 
 /** Runs a press once at a time, and shows what went wrong. */
 export function usePress(onPress: () => unknown): { press: () => void; busy: boolean } {
-  const [busy, setBusy] = useState(false);
+  const [overlaysAtPress, setOverlaysAtPress] = useState<number | null>(null);
+  // While a dialog that it opened waits for the user, nothing is busy.
+  const busy = useOpenOverlays((count) => overlaysAtPress !== null && count <= overlaysAtPress);
   const running = useRef(false);
   const press = () => {
     if (running.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     running.current = true;
-    setBusy(true);
+    setOverlaysAtPress(useOpenOverlays.getState());
     result.catch(toastError).finally(() => {
       running.current = false;
-      setBusy(false);
+      setOverlaysAtPress(null);
     });
   };
   return { press, busy };
@@ -59,8 +64,8 @@ export function Button(props: Props & { icon?: LucideIcon; small?: boolean; busy
       disabled={disabled || props.busy}
       onPress={press}
       className={cn(
-        "flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70",
-        small ? "min-h-11 px-3" : "min-h-12 px-4",
+        "flex-row items-center justify-center gap-2 rounded-xl px-3 py-2 active:opacity-70",
+        small ? "min-h-11" : "min-h-12",
         look.box,
         disabled && "opacity-50",
         className,

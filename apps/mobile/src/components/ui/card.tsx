@@ -1,3 +1,4 @@
+import { i18n } from "@lingui/core";
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { cn } from "@/theme/classes";
@@ -49,8 +50,8 @@ export function Section({ title, count, action, children, className }: SectionPr
         <Text role="heading" aria-level={2} variant="section" className="shrink">
           {title}
         </Text>
-        {count ? <Text variant="support">{count}</Text> : null}
-        {action && <View className="-my-2 -mr-3 ml-auto flex-row">{action}</View>}
+        {count ? <Text variant="support">{i18n.number(count)}</Text> : null}
+        {action && <View className="-my-2 ml-auto flex-row">{action}</View>}
       </View>
       {children}
     </View>

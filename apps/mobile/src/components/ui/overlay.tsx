@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { BackHandler, Platform, View } from "react-native";
 import { create } from "zustand";
 
-const useOpenOverlays = create(() => 0);
+export const useOpenOverlays = create(() => 0);
 
 /** For anything that lies over the screens. `onBack` takes Android's back button. */
 export function useOverlay(onBack?: () => void): void {

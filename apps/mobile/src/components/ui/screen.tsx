@@ -118,7 +118,10 @@ export function Columns({ left, right, className }: ColumnsProps) {
 export function Actions({ children }: { children: ReactNode }) {
   const width = 200 * Children.toArray(children).length;
   return (
-    <View className="flex-row gap-2.5" style={useWide() && { width, alignSelf: "flex-end" }}>
+    <View
+      className="flex-row gap-2.5"
+      style={useWide() ? { width, alignSelf: "flex-end" } : undefined}
+    >
       {children}
     </View>
   );

@@ -29,7 +29,7 @@ export default function RoomScreen() {
   const saveAll = drops.some((drop) => canSave({ room, drop })) && (
     <Button
       small
-      variant="ghost"
+      variant="link"
       icon={Download}
       label={t`Save all`}
       onPress={() => api().rooms.saveAll(id)}
