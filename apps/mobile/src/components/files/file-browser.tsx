@@ -54,64 +54,66 @@ export function FileBrowser({
 
   if (hasNoFiles) return empty;
   return (
-    <View className="flex-1 flex-row gap-6">
-      <View className="flex-1 gap-2">
-        <Field
-          hideLabel
-          icon={Search}
-          label={t`Search by name or type`}
-          placeholder={t`Search by name or type`}
-          inputMode="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={setTyped}
-        />
-        <Chips
-          value={group}
-          onChange={setGroup}
-          options={[
-            { value: "all", label: t`All`, count: total },
-            ...GROUPS.map(({ kind, name }) => ({
-              value: kind,
-              label: i18n._(name),
-              count: counts?.[kind],
-            })),
-          ]}
-        />
-        <PagedList
-          list={list}
-          onRetry={reload}
-          renderItem={(file) => (
-            <FileRow
-              file={file}
-              isSelected={isWide && file.id === selectedId}
-              onPress={() => open(file.id)}
-            />
-          )}
-          empty={
-            <EmptyState
-              icon={Search}
-              title={t`No files match`}
-              hint={t`Try another word or group.`}
-            />
-          }
-        />
-      </View>
-      {isWide && (
-        <View className="flex-1 pb-5">
-          {selected ? (
-            <FileDetail
-              key={selected.id}
-              file={selected}
-              showName
-              onGone={() => setSelectedId(null)}
-            />
-          ) : (
-            <EmptyState className="flex-1" icon={Eye} title={t`Choose a file to see it here`} />
-          )}
+    <View className="flex-1 gap-2">
+      <Field
+        hideLabel
+        icon={Search}
+        label={t`Search by name or type`}
+        placeholder={t`Search by name or type`}
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <Chips
+        value={group}
+        onChange={setGroup}
+        options={[
+          { value: "all", label: t`All`, count: total },
+          ...GROUPS.map(({ kind, name }) => ({
+            value: kind,
+            label: i18n._(name),
+            count: counts?.[kind],
+          })),
+        ]}
+      />
+      <View className="flex-1 flex-row gap-6">
+        <View className="flex-1">
+          <PagedList
+            list={list}
+            onRetry={reload}
+            renderItem={(file) => (
+              <FileRow
+                file={file}
+                isSelected={isWide && file.id === selectedId}
+                onPress={() => open(file.id)}
+              />
+            )}
+            empty={
+              <EmptyState
+                icon={Search}
+                title={t`No files match`}
+                hint={t`Try another word or group.`}
+              />
+            }
+          />
         </View>
-      )}
+        {isWide && (
+          <View className="flex-1 pb-5">
+            {selected ? (
+              <FileDetail
+                key={selected.id}
+                file={selected}
+                showName
+                onGone={() => setSelectedId(null)}
+              />
+            ) : (
+              <EmptyState className="flex-1" icon={Eye} title={t`Choose a file to see it here`} />
+            )}
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -73,7 +73,7 @@ beforeAll(() => {
       this.uri = uri;
     }
     // What a codec made lands on the engine's disk.
-    move = async (to) => put(resolvePath(to.uri), "made");
+    moveSync = (to) => put(resolvePath(to.uri), "made");
   }
   Object.assign(fileSystem, { FileSystemFile: NativeEntry, FileSystemDirectory: NativeEntry });
 });
