@@ -6,7 +6,11 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     ".": {
-      entry: ["bin/guest-page.js", "bench/{run.ts,*.js,cases/*.ts}", "tests/soak/run.ts"],
+      entry: [
+        "bin/guest-page.js",
+        "bench/{run.ts,*.js,cases/*.ts}",
+        "tests/{soak/run,screenshots}.ts",
+      ],
       ignoreDependencies: [
         // A global install has only these. The install test keeps them equal to the workspaces'.
         ...Object.keys(manifest.dependencies).filter((name) => name !== "esbuild"),
@@ -27,6 +31,8 @@ export default {
       ignoreDependencies: [
         // Named in app.config.ts.
         "expo-build-properties",
+        // Named in jest.config.js.
+        "@babel/plugin-transform-dynamic-import",
         // These come with Expo and jest-expo, at the versions that they need.
         "babel-preset-expo",
         "babel-jest",
