@@ -8,7 +8,7 @@ import { baseName } from "../transfer/paths";
 import { toUtf8 } from "../util/bytes";
 import { type TestDevice, World } from "./world";
 
-export const TEST_PAGE: GuestPage = {
+const TEST_PAGE: GuestPage = {
   gzipped: toUtf8("the page"),
   scriptHashes: ["script-hash"],
   styleHashes: ["style-hash"],

@@ -9,6 +9,7 @@ import { isOver } from "../../transfer/ledger";
 import { pickItems } from "../feed-items";
 import { DownloadAccepted } from "../messages";
 import { found } from "../open-room";
+import type { Pace } from "../pace";
 import { endingFor, endingOf, endRecord, scopeOf } from "../records";
 import { toRuns } from "../runs";
 import { openDropItem } from "./drop-reader";
@@ -30,6 +31,7 @@ export class Downloads {
   constructor(
     private readonly context: EngineContext,
     private readonly room: HostedRow,
+    private readonly pace: () => Pace,
   ) {}
 
   serve(request: DownloadRequest): void {
@@ -54,7 +56,9 @@ export class Downloads {
       open: async (item) => openDropItem(files, drop, found(indexes[item.index]), lane),
     };
     const items = record?.items ?? picked;
-    const sender = new ItemSender(items, { crypto, source, onChange: record?.itemChanged });
+    const { chunkBytes } = this.pace();
+    const onChange = record?.itemChanged;
+    const sender = new ItemSender(items, { crypto, source, chunkBytes, onChange });
     sender.serve(lane);
     const stalled = indexes.flatMap((index, at) =>
       drop.isStalled(found(drop.items[index])) ? at : [],

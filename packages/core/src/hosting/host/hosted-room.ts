@@ -9,6 +9,7 @@ import type { Room, RoomDrop, RoomEvent, RoomItem } from "../api";
 import { Batch } from "../batch";
 import { formatRoomLink } from "../link";
 import { found, type OpenRoom } from "../open-room";
+import { paceFor } from "../pace";
 import { failOrphans, giveUpAll, scopeOf } from "../records";
 import { fromRuns, toRuns } from "../runs";
 import type { JoinRequest } from "./admission";
@@ -62,8 +63,9 @@ export class HostedRoom implements OpenRoom {
     this.news = new Batch(clock, () => this.tellRoom());
     this.keeper = new FeedKeeper(clock, store);
     this.keeper.changes.subscribe((changes) => this.tellFeed(changes));
-    this.uploads = new Uploads(context, store.row, this.keeper);
-    this.downloads = new Downloads(context, store.row);
+    const pace = () => paceFor(this.membership.sessions.size);
+    this.uploads = new Uploads(context, store.row, this.keeper, pace);
+    this.downloads = new Downloads(context, store.row, pace);
     this.own = new OwnDrops(context, store.row, this.keeper);
     this.membership = new Membership(context, store, {
       onSession: (session) => this.serve(session),

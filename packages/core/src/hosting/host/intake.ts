@@ -1,7 +1,6 @@
 import type { Lane } from "../../channel/lane";
 import type { EngineContext } from "../../engine-context";
 import { Failure, type FailureCode, toFailure } from "../../failure";
-import { CHUNK_BYTES } from "../../limits";
 import type { Cancel } from "../../ports/clock";
 import { InboxSink } from "../../transfer/inbox-sink";
 import { isSettled } from "../../transfer/item";
@@ -13,11 +12,10 @@ import type { TransferRecord } from "../../transfer/transfer-record";
 import { ignore } from "../../util/ignore";
 import { ROOM_LIMITS } from "../limits";
 import { UploadAccepted } from "../messages";
+import type { Pace } from "../pace";
 import { endingFor, endingOf, endRecord, giveUp } from "../records";
 import type { FeedKeeper } from "./feed-keeper";
 import type { HostedDrop } from "./hosted-drop";
-
-const WINDOW_BYTES = 6 * CHUNK_BYTES;
 
 interface Run {
   record: TransferRecord;
@@ -36,6 +34,7 @@ export class Intake {
     private readonly context: EngineContext,
     private readonly feed: FeedKeeper,
     private readonly drop: HostedDrop,
+    private readonly pace: () => Pace,
   ) {}
 
   /** For a new drop, whose record already has its items. */
@@ -45,7 +44,7 @@ export class Intake {
     const receiver = new ItemReceiver(record.items, {
       crypto: this.context.crypto,
       sink,
-      windowBytes: WINDOW_BYTES,
+      windowBytes: this.pace().windowBytes,
       onChange: (item) => {
         record.itemChanged(item);
         if (item.status === "failed") feed.revise(drop);

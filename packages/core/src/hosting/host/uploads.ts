@@ -7,6 +7,7 @@ import { receiveItemList } from "../../transfer/item-list";
 import { isOver } from "../../transfer/ledger";
 import type { TransferRecord } from "../../transfer/transfer-record";
 import { ListNeeded } from "../messages";
+import type { Pace } from "../pace";
 import { endingFor, endRecord, scopeOf } from "../records";
 import type { FeedKeeper } from "./feed-keeper";
 import type { HostedDrop } from "./hosted-drop";
@@ -23,6 +24,7 @@ export class Uploads {
     private readonly context: EngineContext,
     private readonly room: HostedRow,
     private readonly feed: FeedKeeper,
+    private readonly pace: () => Pace,
   ) {}
 
   async restore(): Promise<void> {
@@ -60,7 +62,7 @@ export class Uploads {
   }
 
   private intakeOf(drop: HostedDrop): Intake {
-    const intake = this.intakes.get(drop) ?? new Intake(this.context, this.feed, drop);
+    const intake = this.intakes.get(drop) ?? new Intake(this.context, this.feed, drop, this.pace);
     this.intakes.set(drop, intake);
     return intake;
   }

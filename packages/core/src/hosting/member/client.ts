@@ -6,6 +6,7 @@ import { CHUNK_BYTES, LIMITS } from "../../limits";
 import { totalSize } from "../../transfer/item";
 import { receiveItemList } from "../../transfer/item-list";
 import { ItemReceiver } from "../../transfer/item-receiver";
+import { ItemSender } from "../../transfer/item-sender";
 import { fromUtf8 } from "../../util/bytes";
 import { Emitter } from "../../util/emitter";
 import { newId } from "../../util/ids";
@@ -13,20 +14,20 @@ import type { FeedItem } from "../feed";
 import { feedItemOf } from "../feed-items";
 import { ROOM_LIMITS } from "../limits";
 import { GetText, GetThumbnail, ListItems, Withdraw } from "../messages";
+import { paceFor } from "../pace";
 import type { ClientEvent, ClientOptions, RoomClient } from "./client-types";
 import { Connection } from "./connection";
 import { FeedMirror } from "./feed-mirror";
 import { Jobs } from "./jobs";
-import { createSender, download, readPieces, requestRuns, upload } from "./requests";
-
-/** What all members together may have in flight from the host, which holds it in memory. */
-const SHARED_WINDOW_BYTES = 32 * CHUNK_BYTES;
+import { download, readPieces, requestRuns, upload } from "./requests";
 
 /** An app passes its own `codes`, so that the six digits join its queue of questions. */
 export function createRoomClient(options: ClientOptions, codes?: CodeServices): RoomClient {
   const { crypto } = options;
   const events = new Emitter<ClientEvent>();
-  const jobs = new Jobs();
+  const pace = () =>
+    paceFor(connection.state.members.filter(({ online, isHost }) => online && !isHost).length);
+  const jobs = new Jobs(() => pace().isCrowded);
   const lists = new Map<string, Promise<FeedItem[]>>();
 
   const feed = new FeedMirror({
@@ -36,7 +37,7 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
       events.emit({ type: "feed", changed, removed });
     },
   });
-  const connection = new Connection(
+  const connection: Connection = new Connection(
     options,
     {
       onWelcome: (channel) => feed.follow(channel.main),
@@ -66,11 +67,6 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
       main.send(ListItems, { lane: lane.id, dropId });
       return (await items).map(feedItemOf);
     });
-
-  const windowBytes = () => {
-    const online = connection.state.members.filter((member) => member.online).length;
-    return Math.min(Math.max(SHARED_WINDOW_BYTES / online, CHUNK_BYTES), 8 * CHUNK_BYTES) | 0;
-  };
 
   return {
     state: () => connection.state,
@@ -115,7 +111,12 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
       }),
 
     upload(job) {
-      const sender = createSender(crypto, job);
+      const sender = new ItemSender(job.items, {
+        crypto,
+        source: job.source,
+        chunkBytes: pace().chunkBytes,
+        onChange: (item) => job.onItem?.(item),
+      });
       const { finished, cancel } = jobs.add(
         () => "upload",
         (attempt) => upload(attempt, job, sender),
@@ -128,7 +129,7 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
       const receiver = new ItemReceiver(items, {
         crypto,
         sink,
-        windowBytes: windowBytes(),
+        windowBytes: pace().windowBytes,
         onChange: (item) => job.onItem?.(item),
       });
       const size = totalSize(items) > CHUNK_BYTES ? "large" : "small";

@@ -8,7 +8,8 @@ import type { Job } from "./client-types";
  * slow never holds up one that the host has whole, nor a video a photo.
  */
 const PLACES = { upload: 4, large: 2, small: 4, arriving: 3, lookup: 8 };
-export type Pool = keyof typeof PLACES;
+const PLACES_IN_A_CROWD = { ...PLACES, upload: 2, large: 1, small: 1, arriving: 1 };
+type Pool = keyof typeof PLACES;
 
 /** One go at a job, on one connection. */
 export interface Attempt {
@@ -32,6 +33,8 @@ export class Jobs {
   private readonly running = new Map<Entry, Pool>();
   private channel: Channel | undefined;
   private ending: Failure | undefined;
+
+  constructor(private readonly isCrowded: () => boolean) {}
 
   add<T>(
     poolOf: () => Pool,
@@ -91,8 +94,9 @@ export class Jobs {
   private pump(): void {
     const { channel } = this;
     if (!channel?.main.isOpen) return;
+    const places = this.isCrowded() ? PLACES_IN_A_CROWD : PLACES;
     for (const [pool, entries] of this.waiting) {
-      let free = PLACES[pool] - [...this.running.values()].filter((used) => used === pool).length;
+      let free = places[pool] - [...this.running.values()].filter((used) => used === pool).length;
       for (const entry of entries) {
         if (free-- <= 0) break;
         entries.delete(entry);

@@ -1,10 +1,9 @@
 import type { Lane } from "../../channel/lane";
 import { Failure } from "../../failure";
-import type { Crypto } from "../../ports/crypto";
 import { isSettled } from "../../transfer/item";
 import { sendItemList } from "../../transfer/item-list";
 import type { ItemReceiver } from "../../transfer/item-receiver";
-import { ItemSender } from "../../transfer/item-sender";
+import type { ItemSender } from "../../transfer/item-sender";
 import { concatBytes } from "../../util/bytes";
 import { ignore } from "../../util/ignore";
 import { pictureKindOf } from "../feed-items";
@@ -34,10 +33,6 @@ export function readPieces(lane: Lane, maxBytes: number): Promise<Uint8Array> {
     });
     lane.onClose(reject);
   });
-}
-
-export function createSender(crypto: Crypto, { items, source, onItem }: Upload): ItemSender {
-  return new ItemSender(items, { crypto, source, onChange: (item) => onItem?.(item) });
 }
 
 export async function upload(attempt: Attempt, job: Upload, sender: ItemSender): Promise<void> {
