@@ -28,6 +28,8 @@ export interface EngineContext extends CodeServices {
   platform: Platform;
   self: Self;
   events: Emitter<EngineEvent>;
+  /** Tells of each file that left Files, for the Private Folder or for good, with its old uri. */
+  departures: Emitter<{ id: string; uri: string }>;
   settings: Settings;
   temporaries: Temporaries;
   ledger: Ledger;
@@ -57,6 +59,7 @@ export async function createContext(platform: Platform, name?: string): Promise<
     platform,
     crypto,
     events,
+    departures: new Emitter(),
     settings,
     temporaries,
     questions,

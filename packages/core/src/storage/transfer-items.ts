@@ -87,6 +87,16 @@ export function selectItems(
     }));
 }
 
+/** The positions of a transfer's items whose files were made private. */
+export function hiddenPositions(database: Database, transferId: string): number[] {
+  return database
+    .select({ position: transferItems.position })
+    .from(transferItems)
+    .where(and(eq(transferItems.transferId, transferId), eq(transferItems.hidden, true)))
+    .all()
+    .map(({ position }) => position);
+}
+
 export function deleteItems(database: Database, transferId: string): void {
   database.delete(transferItems).where(eq(transferItems.transferId, transferId)).run();
   database.delete(transferRoots).where(eq(transferRoots.transferId, transferId)).run();
