@@ -132,5 +132,3 @@ export async function openRoom(mode: RoomMode = "room") {
   const host = await (await world.addParty("Host phone").boot()).host(mode);
   return { world, clock: world.clock, network: world.network, host, roomId: host.room.id };
 }
-
-export type RoomScene = Awaited<ReturnType<typeof openRoom>>;

@@ -8,6 +8,8 @@ import { narrate } from "../rooms/narrate";
 import { type DropOptions, dropPicks, whenRoom, withRooms } from "../rooms/with-rooms";
 import { Interrupted, type Shell, unlessInterrupted } from "../shell";
 
+const SLOW_JOIN_MS = 4000;
+
 export async function joinRoom(
   shell: Shell,
   given: string,
@@ -23,7 +25,10 @@ export async function joinRoom(
   return withRooms(shell, async (scene) => {
     const { rooms, inbox } = scene;
     const over = whenRoom(rooms, ({ status }) => status === "ended" || status === "lost");
-    const room = await unlessInterrupted(shell, rooms.api.join(link, { inbox, autoSave: true }));
+    // One who was a member before waits for a host who may be restarting.
+    const slow = setTimeout(() => output.note("Waiting for the host…"), SLOW_JOIN_MS);
+    const joining = rooms.api.join(link, { inbox, autoSave: true });
+    const room = await unlessInterrupted(shell, joining).finally(() => clearTimeout(slow));
     output.event("joined", { roomId: room.id, hostName: room.hostName, inbox });
     output.note(`In the room of ${room.hostName}. Everything is saved in ${inbox}.`, "success");
 
