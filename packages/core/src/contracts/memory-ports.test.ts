@@ -11,7 +11,7 @@ import { socketsContract } from "./sockets";
 /** Two devices whose fake time runs by itself until the test ends. */
 function twoDevices() {
   const world = new World();
-  const [first, second] = ["Blue phone", "Kitchen laptop"].map((name) => world.addDevice(name));
+  const [first, second] = [world.addDevice("Blue phone"), world.addDevice("Kitchen laptop")];
   let isOver = false;
   const running = (async () => {
     while (!isOver) await world.clock.advance(10);
