@@ -38,7 +38,7 @@ export function unlessInterrupted<Result>(shell: Shell, work: Promise<Result>): 
   return Promise.race([work, shell.interrupted.then(() => Promise.reject(new Interrupted()))]);
 }
 
-export async function withPlatform<Result>(
+async function withPlatform<Result>(
   { options, createPlatform }: Shell,
   run: (platform: Platform) => Promise<Result>,
 ): Promise<Result> {
