@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
+import { loseStagedBytes } from "../testing/power-cut";
 import { bytesOf, MIB, sha256 } from "../testing/scene";
 import { INBOX, World } from "../testing/world";
 import { hasEnded } from "../transfer/status";
@@ -145,7 +146,7 @@ class Run {
     if (["restart", "kill", "crash"].includes(kind)) {
       if (kind === "restart") await device.halt();
       else device.kill();
-      if (kind === "crash") loseStagedBytes(device.disk, amount);
+      if (kind === "crash") loseStagedBytes(device.disk, STAGING, amount);
       await this.clock.advance(amount % 400);
       await device.boot();
     }
@@ -248,16 +249,6 @@ class Run {
       expect(device.disk.below(STAGING).map(({ path }) => path)).toEqual([]);
       expect(device.questions).toEqual([]);
     }
-  }
-}
-
-/** What a power cut does to files that were never flushed. */
-function loseStagedBytes(disk, amount) {
-  for (const { path, kind, bytes } of disk.below(STAGING)) {
-    if (kind !== "file") continue;
-    const kept = amount % (bytes.length + 1);
-    if (amount % 3 === 0) disk.delete(path);
-    else disk.put(path, amount % 3 === 1 ? bytes.slice(0, kept) : bytes.slice().fill(0, kept));
   }
 }
 

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
+import { loseStagedBytes } from "../testing/power-cut";
 import { RoomWorld } from "../testing/room-scene";
 import { bytesOf, MIB, sha256 } from "../testing/scene";
 import { INBOX } from "../testing/world";
@@ -13,11 +14,11 @@ const STAGING = `${INBOX}/.dfs-staging`;
 const sizes = fc.oneof(
   { weight: 12, arbitrary: fc.nat(3000) },
   { weight: 1, arbitrary: fc.constantFrom(0, MIB, MIB + 1) },
-  { weight: 2, arbitrary: fc.integer({ min: MIB, max: 3 * MIB + 9 }) },
+  { weight: 4, arbitrary: fc.integer({ min: MIB, max: 4 * MIB + 9 }) },
 );
 const steps = fc.record({
   // Counted in timers, not in time, so that faults land between any two steps of the engine.
-  after: fc.oneof(fc.nat(12), fc.nat(60), fc.nat(200)),
+  after: fc.oneof(fc.nat(12), fc.nat(60), fc.nat(200), fc.constant("midFile")),
   who: fc.nat(2),
   amount: fc.nat(1 << 30),
   sizes: fc.array(sizes, { minLength: 1, maxLength: 3 }),
@@ -83,10 +84,11 @@ class Run {
   }
 
   async take({ after, who, kind, amount, sizes }) {
-    let left = after;
-    await this.clock.until(() => left-- <= 0, 600_000);
     const party = this.parties[who];
     const { device } = party;
+    let left = after === "midFile" ? 300 : after;
+    const isMidFile = () => device.disk.below(STAGING).some(({ bytes }) => bytes.length > 2 * MIB);
+    await this.clock.until(() => left-- <= 0 || (after === "midFile" && isMidFile()), 600_000);
     const any = (choices) => choices[amount % choices.length];
 
     if (kind === "drop") {
@@ -129,7 +131,7 @@ class Run {
     if (["restart", "kill", "crash"].includes(kind)) {
       if (kind === "restart") await party.halt();
       else device.kill();
-      if (kind === "crash") loseStagedBytes(device.disk, amount);
+      if (kind === "crash") loseStagedBytes(device.disk, STAGING, amount);
       await this.clock.advance(amount % 400);
       await party.boot();
     }
@@ -211,15 +213,6 @@ class Run {
       await this.clock.run(device.engine.context.ledger.sweepLeftovers());
       expect(device.disk.below(STAGING).map(({ path }) => path)).toEqual([]);
     }
-  }
-}
-
-/** What a power cut does to files that were never flushed. */
-function loseStagedBytes(disk, amount) {
-  for (const { path, bytes } of disk.below(STAGING).filter(({ kind }) => kind === "file")) {
-    const kept = amount % (bytes.length + 1);
-    if (amount % 3 === 0) disk.delete(path);
-    else disk.put(path, amount % 3 === 1 ? bytes.slice(0, kept) : bytes.slice().fill(0, kept));
   }
 }
 
