@@ -1,8 +1,11 @@
 /// <reference lib="dom" />
-import axe from "axe-core";
+import Axe from "axe-core";
 import type { Guest } from "./guest.ts";
 import type { Lab } from "./lab.ts";
 import { exec } from "./machine.ts";
+
+/** Inside the page, once its source has run there. */
+declare const axe: typeof Axe;
 
 /** Unpacks with Info-ZIP, which also checks each entry's CRC. Returns the folder. */
 export function unzip(lab: Lab, zip: string): string {
@@ -43,7 +46,7 @@ export async function storedBytes({ page }: Guest): Promise<{ length: number; sa
 
 /** What axe objects to, any control under 44 px, and anything that scrolls sideways. */
 export async function accessFaults({ page }: Guest): Promise<string[]> {
-  await page.evaluate(axe.source);
+  await page.evaluate(Axe.source);
   return page.evaluate(async () => {
     const { violations } = await axe.run();
     const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
