@@ -92,17 +92,17 @@ function Preview({ source }: { source: Signal<Drop> }) {
   return (
     <>
       {pictures.length > 0 && (
-        <button
-          type="button"
-          class={`mosaic of-${pictures.length}`}
-          aria-label={`Show ${safeText(drop.title)}${count > 1 ? " and the rest" : ""}`}
-          onClick={showAll}
-        >
+        <div class={`mosaic of-${pictures.length}`}>
           {pictures.map((item) => (
             <Picture key={item.index} drop={drop} item={item} />
           ))}
           {isAlbum && hidden > 0 && <span class="rest">+{hidden}</span>}
-        </button>
+          <button
+            type="button"
+            aria-label={`Show ${safeText(drop.title)}${count > 1 ? " and the rest" : ""}`}
+            onClick={showAll}
+          />
+        </div>
       )}
       {!isFolder && rows.length > 0 && (
         <ul class="rows">

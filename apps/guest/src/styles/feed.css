@@ -133,6 +133,15 @@
   overflow: hidden;
   border-radius: 10px;
 }
+.mosaic > button {
+  position: absolute;
+  inset: 0;
+  border-radius: inherit;
+  outline-offset: -2px;
+}
+.mosaic > button:active {
+  background: rgb(0 0 0 / 30%);
+}
 .rest {
   position: absolute;
   inset: auto 6px 6px auto;
