@@ -44,7 +44,7 @@ export class Dialer {
     return all.length > earlier.length;
   }
 
-  addressesOf(id: string): Address[] {
+  private addressesOf(id: string): Address[] {
     const { host, port } = this.known.get(id) ?? {};
     const proven = this.proven.get(id)?.address;
     return distinct([
@@ -55,8 +55,19 @@ export class Dialer {
   }
 
   /** Tries all of its addresses at once. Another key at one of them learns nothing. */
-  call(id: string, mode: ChannelMode): Promise<Channel> {
-    const addresses = this.addressesOf(id);
+  async call(id: string, mode: ChannelMode): Promise<Channel> {
+    const tried = this.addressesOf(id);
+    try {
+      return await this.callAny(id, tried, mode);
+    } catch (error) {
+      // A device that has just moved is often announced while its old address times out.
+      const learnt = distinct([...tried, ...this.addressesOf(id)]).slice(tried.length);
+      if (learnt.length === 0) throw error;
+      return this.callAny(id, learnt, mode);
+    }
+  }
+
+  private callAny(id: string, addresses: Address[], mode: ChannelMode): Promise<Channel> {
     return new Promise((resolve, reject) => {
       let failure = new Failure("unreachable");
       let isTaken = false;
