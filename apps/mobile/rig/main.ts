@@ -7,7 +7,7 @@ import { reportHolds } from "./holds";
 const { DFS_RIG_OS, DFS_RIG_SOCKETS, DFS_RIG_HOLDS } = process.env;
 
 process.exit(
-  await runCli(process.argv.slice(2), async ({ data, inbox, bind }) => {
+  await runCli(process.argv.slice(2), async ({ data, inbox, bind, repair }) => {
     if (!data)
       throw new CommandError(EXIT.usage, "The phone rig needs a folder.", "Add --data DIR.");
     switchOn({
@@ -16,6 +16,7 @@ process.exit(
       bind,
     });
     const { createPhonePlatform } = await import("../src/platform/ports/phone-platform");
+    if (repair) await (await import("../src/platform/ports/database")).repairDatabase();
     const platform = createPhonePlatform();
     if (inbox) platform.folders.inbox = resolve(inbox);
     if (DFS_RIG_SOCKETS === "stock")

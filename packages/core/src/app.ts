@@ -8,6 +8,7 @@ import type { LibraryApi, LibraryEvent } from "./library/api";
 import { createLibrary } from "./library/library";
 import type { Cancel } from "./ports/clock";
 import type { Platform } from "./ports/platform";
+import { checkDatabase } from "./storage/repair";
 
 export type AppApi = EngineApi & LibraryApi & { rooms: RoomsApi };
 export type AppEvent = EngineEvent | LibraryEvent | RoomEvent;
@@ -28,6 +29,7 @@ export async function createApp(
   platform: Platform,
   options: EngineOptions & { guestPage: GuestPage },
 ): Promise<App> {
+  checkDatabase(platform.database);
   const engine = await createEngine(platform, options);
   const rooms = createRooms(engine.context, options.guestPage);
   const library = createLibrary(engine.context);
@@ -47,6 +49,7 @@ export async function createApp(
     },
 
     async start() {
+      await library.start();
       await engine.start({ listen: true, adopt: ["in", "out"] });
       await rooms.start();
     },

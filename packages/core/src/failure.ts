@@ -33,6 +33,7 @@ export const FAILURE_CODES = [
   "port-taken",
   "no-network",
   "database-damaged",
+  "database-in-use",
   "database-too-new",
   "identity-damaged",
   "bad-link",

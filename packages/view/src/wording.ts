@@ -142,7 +142,11 @@ export const FAILURE_WORDING: Record<FailureCode, Wording> = {
   },
   "database-damaged": {
     title: /* i18n */ "The app’s records are damaged",
-    next: /* i18n */ "Your received files are safe. Move the database file away to start with an empty history and device list.",
+    next: /* i18n */ "Your files are safe. A repair, offered when the app starts, lists them again. History starts empty, and devices need their code again.",
+  },
+  "database-in-use": {
+    title: /* i18n */ "The app is still running somewhere else",
+    next: /* i18n */ "Quit its other windows and commands, then repair again.",
   },
   "database-too-new": {
     title: /* i18n */ "The app’s records are from a newer version",

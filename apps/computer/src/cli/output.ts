@@ -86,6 +86,7 @@ export class Output {
     const { title, next } = FAILURE_WORDING[code];
     this.note(detail ? `${title}: ${detail}` : title, "danger");
     this.note(next);
+    if (code === "database-damaged") this.note("To repair them, run dfs again with --repair.");
   }
 
   /** Keeps the terminal to one prompt until it is over. */

@@ -34,6 +34,7 @@ export function createProgram(run: Run): Command {
     .option("--name <name>", "the name that others see, for this run", parseName)
     .option("--bind <address>", "listen and announce on this address only", parseBind)
     .option("--json", "print one JSON object a line; all else goes to standard error")
+    .option("--repair", "set a damaged database aside, and list the received files again")
     .version(VERSION, "--version", "print the version")
     .helpOption("-h, --help", "show this help")
     .helpCommand("help [command]", "show what a command takes")

@@ -9,6 +9,7 @@ export type CreatePlatform = (options: {
   data?: string;
   inbox?: string;
   bind?: string;
+  repair?: boolean;
 }) => Promise<Platform & { close(): Promise<void> }>;
 
 /** What every command takes, and the two options of those that receive. */
@@ -16,6 +17,7 @@ export interface CommonOptions {
   data?: string;
   name?: string;
   bind?: string;
+  repair?: boolean;
   json?: boolean;
   out?: string;
   port?: number;
@@ -46,6 +48,7 @@ async function withPlatform<Result>(
     data: options.data,
     inbox: options.out,
     bind: options.bind,
+    repair: options.repair,
   }).catch((error) => {
     if (toFailure(error).code !== "bad-address") throw error;
     const hint = "Give --bind one of its own addresses, or leave it out to use all of them.";
@@ -68,6 +71,8 @@ export function withEngine<Result>(
     const { name, port } = shell.options;
     const engine = await createEngine(platform, { name, port });
     try {
+      if (shell.options.repair)
+        await (await import("@dfs/core/library/relist")).relistInbox(platform);
       return await unlessInterrupted(shell, run(engine, platform));
     } finally {
       await engine.stop();

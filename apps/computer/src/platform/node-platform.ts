@@ -17,12 +17,16 @@ import { writing } from "./system-error";
 import { thumbnail } from "./thumbnail";
 import { defaultDataFolder, defaultInbox } from "./user-folders";
 
+const DATABASE = "dfs.db";
+
 export interface NodePlatformOptions {
   /** Holds the identity, the database and the private folder. */
   data?: string;
   inbox?: string;
   /** The only address to listen, announce and connect from. */
   bind?: string;
+  /** Sets a damaged database aside. */
+  repair?: boolean;
 }
 
 export interface NodePlatform extends Platform {
@@ -42,15 +46,26 @@ export async function createNodePlatform(options: NodePlatformOptions = {}): Pro
   const data = resolve(options.data ?? defaultDataFolder());
   const files = createNodeFiles();
   await files.ensureFolder(data, true);
-  const store = await writing(() => openDatabase(join(data, "dfs.db")));
+  const scratch = join(data, "scratch");
+  // Joined first, so that a repair sees every process that could have the database open.
   const processes = await writing(() => joinProcesses(join(data, "running")));
+  const store = await writing(async () => {
+    if (options.repair) {
+      const { repairDatabase } = await import("./repair-database");
+      await repairDatabase(files, { folder: data, name: DATABASE, scratch }, processes.isAlone);
+    }
+    return openDatabase(join(data, DATABASE));
+  }).catch((error) => {
+    processes.leave();
+    throw error;
+  });
 
   return {
     kind: "computer",
     defaultName: computerName(),
     folders: {
       inbox: resolve(options.inbox ?? defaultInbox()),
-      scratch: join(data, "scratch"),
+      scratch,
       vault: join(data, "private"),
     },
     clock: createSystemClock(() => setImmediate()),

@@ -34,7 +34,7 @@ function sweep(folder: string): void {
  * A process is alive while it holds the lock on its file, which the system drops however it ends.
  * Unlike a process id, a lock is never reused. Node has no file locks, but SQLite has.
  */
-export function joinProcesses(folder: string): Processes & { leave(): void } {
+export function joinProcesses(folder: string): Processes & { isAlone(): boolean; leave(): void } {
   fs.mkdirSync(folder, { recursive: true });
   sweep(folder);
   const self = randomUUID();
@@ -43,6 +43,8 @@ export function joinProcesses(folder: string): Processes & { leave(): void } {
   return {
     self,
     isAlive: (process) => process === self || (process !== "" && isLocked(join(folder, process))),
+    isAlone: () =>
+      fs.readdirSync(folder).every((name) => name === self || !isLocked(join(folder, name))),
     leave() {
       if (lock.open) lock.close();
       fs.rmSync(join(folder, self), { force: true });

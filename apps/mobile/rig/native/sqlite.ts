@@ -16,6 +16,7 @@ interface Statement {
 interface Connection {
   exec(sql: string): void;
   prepare(sql: string): Statement;
+  close(): void;
 }
 
 const { DatabaseSync }: { DatabaseSync: new (path: string) => Connection } = createRequire(
@@ -35,6 +36,10 @@ class NativeDatabase {
   }
 
   initSync() {}
+
+  closeSync() {
+    this.connection.close();
+  }
 
   execSync(sql: string) {
     this.connection.exec(sql);

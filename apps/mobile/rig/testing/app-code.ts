@@ -1,7 +1,8 @@
 // All that the tests reach inside the bundle.
 export { i18n } from "@lingui/core";
-export { connectApp } from "../../src/platform/connect-app";
+export { connectApp, repairApp } from "../../src/platform/connect-app";
 export { followAppLife } from "../../src/platform/life/app-life";
+export { closeDatabase } from "../../src/platform/ports/database";
 export { mediaTools, thumbnail } from "../../src/platform/ports/media-tools";
 export { createPhonePlatform } from "../../src/platform/ports/phone-platform";
 export { resolvePath, resolveUri } from "../../src/platform/ports/uris";

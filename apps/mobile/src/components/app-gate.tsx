@@ -3,9 +3,10 @@ import { SplashScreen } from "expo-router";
 import Unplug from "lucide-react-native/icons/unplug";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
+import { repairApp } from "@/platform/connect-app";
 import { startApp, useApp } from "@/stores/app-store";
 import { ErrorScreen } from "./error-screen";
-import { Spinner } from "./ui/button";
+import { Button, Spinner } from "./ui/button";
 import { EmptyState } from "./ui/empty-state";
 import { Notice } from "./ui/notice";
 
@@ -20,7 +21,14 @@ export function AppGate({ children }: { children: ReactNode }) {
     if (phase !== "starting") SplashScreen.hideAsync();
   }, [phase]);
 
-  if (phase === "failed" && failure) return <ErrorScreen error={failure} retry={startApp} />;
+  if (phase === "failed" && failure) {
+    const repair = failure.code === "database-damaged" && !hasStarted && repairApp;
+    return (
+      <ErrorScreen error={failure} retry={startApp}>
+        {repair && <Button label={t`Repair`} onPress={() => repair().then(startApp)} />}
+      </ErrorScreen>
+    );
+  }
   const lost = {
     title: t`This window has lost the app`,
     next: t`Start dfs again, and open the address that it prints.`,

@@ -5,6 +5,7 @@ import { packedPage } from "@dfs/guest/page";
 import { createArchives } from "./archives";
 import { followAppLife } from "./life/app-life";
 import { keepOutOfBackups } from "./ports/backups";
+import { repairDatabase } from "./ports/database";
 import { askForLocalNetwork } from "./ports/local-network-permission";
 import { mediaTools, thumbnail } from "./ports/media-tools";
 import { createPhonePlatform } from "./ports/phone-platform";
@@ -43,3 +44,6 @@ export function connectApp(): Promise<AppClient> {
   });
   return running;
 }
+
+/** For a start that failed with `database-damaged`. Null in the window, whose command repairs. */
+export const repairApp: (() => Promise<void>) | null = repairDatabase;

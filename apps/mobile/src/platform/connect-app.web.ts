@@ -4,3 +4,5 @@ import { windowClient } from "./window.web";
 export async function connectApp(): Promise<AppClient> {
   return windowClient;
 }
+
+export const repairApp = null;

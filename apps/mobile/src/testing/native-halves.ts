@@ -4,7 +4,7 @@ import "react-native-gesture-handler/jestSetup";
 jest.mock("node:sqlite", () => process.getBuiltinModule("node:sqlite"), { virtual: true });
 
 // The adapters have the rig. Here the engine runs over the core's in-memory ports.
-jest.mock("@/platform/connect-app", () => ({ connectApp: jest.fn() }));
+jest.mock("@/platform/connect-app", () => ({ connectApp: jest.fn(), repairApp: jest.fn() }));
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

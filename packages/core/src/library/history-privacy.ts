@@ -1,6 +1,7 @@
-import { and, asc, eq, isNotNull, or } from "drizzle-orm";
+import { and, asc, eq, inArray, or, sql } from "drizzle-orm";
 import type { EngineContext } from "../engine-context";
 import { transferItems, transfers } from "../storage/schema";
+import { splitExtension } from "../transfer/paths";
 import type { FileRow } from "./catalogue";
 
 type Context = Pick<EngineContext, "platform" | "ledger">;
@@ -17,11 +18,21 @@ export function setHiddenInHistory(context: Context, file: FileRow, hidden: bool
         eq(transferItems.position, itemIndex(file.id)),
       )
     : undefined;
-  // A cleaned or compressed copy has another uri, but keeps the name and the date.
+  const outgoing = database
+    .select({ id: transfers.id })
+    .from(transfers)
+    .where(eq(transfers.direction, "out"));
+  // A copy has another uri, and may be in a folder. A compressed one has another extension too.
+  const holds = (part: string) => sql`instr('/' || ${transferItems.relativePath}, ${`/${part}`})`;
   const sentAsCopy = and(
-    isNotNull(transferItems.source),
-    eq(transferItems.relativePath, file.name),
-    eq(transferItems.modifiedAt, file.modifiedAt),
+    inArray(transferItems.transferId, outgoing),
+    or(
+      and(holds(file.name), eq(transferItems.sizeBytes, file.sizeBytes)),
+      and(
+        or(holds(file.name), holds(`${splitExtension(file.name)[0]}.`)),
+        eq(transferItems.modifiedAt, file.modifiedAt),
+      ),
+    ),
   );
   const changed = database
     .update(transferItems)
@@ -29,10 +40,14 @@ export function setHiddenInHistory(context: Context, file: FileRow, hidden: bool
     .where(or(arrival, sentAsCopy, eq(transferItems.source, file.localUri)))
     .returning({ transferId: transferItems.transferId })
     .all();
-  for (const id of new Set(changed.map(({ transferId }) => transferId))) retitle(context, id);
+  for (const id of new Set(changed.map(({ transferId }) => transferId))) retitle(context, id, file);
 }
 
-function retitle({ platform: { database }, ledger }: Context, transferId: string): void {
+function retitle(
+  { platform: { database }, ledger }: Context,
+  transferId: string,
+  file: FileRow,
+): void {
   const first = database
     .select({ path: transferItems.relativePath })
     .from(transferItems)
@@ -40,11 +55,12 @@ function retitle({ platform: { database }, ledger }: Context, transferId: string
     .orderBy(asc(transferItems.position))
     .get();
   const title = first?.path.split("/")[0] ?? "";
-  const running = ledger.runningRecord(transferId);
-  if (running) running.row.title = title;
+  const detail = ledger.get(transferId)?.errorDetail ?? null;
+  const names = { title, errorDetail: detail?.includes(file.name) ? null : detail };
+  Object.assign(ledger.runningRecord(transferId)?.row ?? {}, names);
   database
     .update(transfers)
-    .set({ title })
+    .set(names)
     .where(and(eq(transfers.id, transferId), eq(transfers.cleared, false)))
     .run();
 }

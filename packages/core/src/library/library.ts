@@ -5,12 +5,13 @@ import { Emitter } from "../util/emitter";
 import { ignore } from "../util/ignore";
 import type { LibraryApi, LibraryEvent } from "./api";
 import { describeFile, listFiles } from "./catalogue";
+import { relistInbox, relistVault } from "./relist";
 import { Shelf } from "./shelf";
 import { createTools } from "./tools";
 import { VaultLock } from "./vault-lock";
 
 /** Files, the Private Folder and the tools. */
-export function createLibrary(context: Pick<EngineContext, "platform" | "temporaries" | "ledger">) {
+export function createLibrary(context: EngineContext) {
   const { platform } = context;
   const events = new Emitter<LibraryEvent>();
   const lock = new VaultLock(platform, (vault) => events.emit({ type: "vault", vault }));
@@ -19,8 +20,14 @@ export function createLibrary(context: Pick<EngineContext, "platform" | "tempora
   const inTurn = pLimit(1);
   const change = (work: () => Promise<void>) =>
     inTurn(work).finally(() => events.emit({ type: "files-changed" }));
-  // A file that still cannot be moved stays listed as private, and is tried again at the next start.
-  inTurn(() => shelf.finishMoves()).catch(ignore);
+
+  /** Brings the lists in step with the disk. Call it before the API is used. */
+  async function start(): Promise<void> {
+    await relistVault(platform, lock);
+    // A file that still cannot be moved stays listed as private, and is tried again next time.
+    await shelf.finishMoves().catch(ignore);
+    await relistInbox(platform);
+  }
 
   const api: LibraryApi = {
     files: {
@@ -40,12 +47,12 @@ export function createLibrary(context: Pick<EngineContext, "platform" | "tempora
       unlockWithBiometrics: async () => lock.unlockWithBiometrics(),
       lock: async () => lock.lock(),
       async moveIn(fileId) {
-        if (!lock.status().hasPasscode) throw new Failure("locked");
+        await lock.keepCopy();
         await change(() => shelf.moveIn(fileId));
       },
       moveOut: (fileId) => change(() => shelf.moveOut(fileId)),
     },
     tools: createTools(context, (event) => events.emit(event)),
   };
-  return { api, subscribe: events.subscribe };
+  return { api, start, subscribe: events.subscribe };
 }

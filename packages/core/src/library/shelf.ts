@@ -1,4 +1,4 @@
-import { and, eq, or } from "drizzle-orm";
+import { and, desc, eq, or, sql } from "drizzle-orm";
 import type { EngineContext } from "../engine-context";
 import { Failure } from "../failure";
 import { LIMITS } from "../limits";
@@ -17,7 +17,7 @@ export class Shelf {
   private readonly platform: Platform;
 
   constructor(
-    private readonly context: Pick<EngineContext, "platform" | "ledger">,
+    private readonly context: Pick<EngineContext, "platform" | "ledger" | "departures">,
     private readonly isVaultOpen: () => boolean,
   ) {
     this.platform = context.platform;
@@ -40,29 +40,38 @@ export class Shelf {
   }
 
   async remove(fileId: string): Promise<void> {
-    const { database, files } = this.platform;
+    const { files } = this.platform;
     const row = this.find(fileId);
+    if (this.isReplaced(row)) return this.forget([row]);
     // On a computer the user may have put a folder of their own under that name since.
     if ((await files.stat(row.localUri))?.kind === "file") await files.remove(row.localUri);
-    database.delete(receivedFiles).where(eq(receivedFiles.id, row.id)).run();
+    this.forget(this.rowsAt(row.localUri));
     if (row.isPrivate) await files.remove(this.vaultFolder(row));
     else await this.removeEmptyParents(row);
   }
 
   async moveIn(fileId: string): Promise<void> {
-    for (const row of this.withLivePartner(this.find(fileId), false)) {
+    const chosen = this.find(fileId);
+    for (const row of this.withLivePartner(chosen, false)) {
+      if (this.isReplaced(row) || !(await this.platform.files.stat(row.localUri))) {
+        if (row.id === chosen.id) throw new Failure("source-missing");
+        continue;
+      }
       // Marked first, so that `finishMoves` finds it if the app dies halfway.
       this.setPrivate(row, true);
       await this.carryIn(row).catch((error) => {
         this.setPrivate(row, false);
         throw error;
       });
+      await this.tidyAfter(row);
     }
   }
 
   async finishMoves(): Promise<void> {
     for (const row of this.rowsWhere(eq(receivedFiles.isPrivate, true))) {
-      if (row.localUri !== this.vaultUri(row)) await this.carryIn(row);
+      if (row.localUri === this.vaultUri(row)) continue;
+      await this.carryIn(row);
+      await this.tidyAfter(row);
     }
   }
 
@@ -73,6 +82,8 @@ export class Shelf {
     const placer = await InboxPlacer.open(files, folders.inbox, { get: (name) => name, set() {} });
     for (const row of rows) {
       const path = await placer.place(row.localUri, row.relativePath);
+      // Whatever is still listed under that name was deleted outside the app.
+      this.forget(this.rowsAt(files.join(folders.inbox, path)));
       this.update(row, {
         localUri: files.join(folders.inbox, path),
         name: baseName(path),
@@ -94,7 +105,34 @@ export class Shelf {
       if (!(await files.move(row.localUri, uri))) throw new Failure("write-failed");
     }
     this.update(row, { localUri: uri });
+  }
+
+  /** Leaves no trace where a file was before it became private. */
+  private async tidyAfter(row: FileRow): Promise<void> {
+    this.context.departures.emit({ id: row.id, uri: row.localUri });
+    this.forget(this.rowsAt(row.localUri).filter((other) => other.receivedAt < row.receivedAt));
     await this.removeEmptyParents(row);
+  }
+
+  /** Whether the user deleted it outside the app, and a later arrival has taken its name. */
+  private isReplaced(row: FileRow): boolean {
+    return this.rowsAt(row.localUri)[0]?.id !== row.id;
+  }
+
+  /** Newest first. */
+  private rowsAt(uri: string): FileRow[] {
+    const query = this.platform.database.select().from(receivedFiles);
+    return query
+      .where(eq(receivedFiles.localUri, uri))
+      .orderBy(desc(receivedFiles.receivedAt), desc(sql`rowid`))
+      .all();
+  }
+
+  private forget(rows: FileRow[]): void {
+    for (const { id, localUri } of rows) {
+      this.platform.database.delete(receivedFiles).where(eq(receivedFiles.id, id)).run();
+      this.context.departures.emit({ id, uri: localUri });
+    }
   }
 
   private withLivePartner(row: FileRow, isPrivate: boolean): FileRow[] {

@@ -3,14 +3,13 @@ import { Failure, toFailure } from "../failure";
 import { type MediaFile, Workbench } from "../media/workbench";
 import type { Archives } from "../ports/archives";
 import type { Platform } from "../ports/platform";
-import { addReceivedFiles, type NewReceivedFile } from "../storage/received-files";
 import { InboxPlacer } from "../transfer/inbox-placer";
 import { type SourceItem, totalSize } from "../transfer/item";
 import { listPicks } from "../transfer/listing";
 import { localName, splitExtension } from "../transfer/paths";
-import { itemId, newId } from "../util/ids";
 import type { ToolName, ToolResult } from "./api";
 import { copyFile } from "./copy-file";
+import { addOwnFiles } from "./own-files";
 
 /** Archives are made to open on Windows, whose names are the strictest. */
 const PORTABLE_NAMES = { style: "windows", maxBytes: 255 } as const;
@@ -32,18 +31,25 @@ export class ToolRun {
   async run(tool: ToolName, inputs: FilePick[], password?: string): Promise<void> {
     const { items, skipped } = await listPicks(this.platform, inputs);
     for (const { path } of skipped) this.fail(path, new Failure("source-unreadable"));
-    if (tool === "zip") return this.zip(items, password);
+    // A picked folder may hold the private one, and results show in Files.
+    const vault = this.platform.folders.vault;
+    const shown = items.filter(({ source }) => !isInside(source, vault));
+    if (tool === "zip") return this.zip(shown, password);
 
-    const files = items.filter((item) => item.type === "file");
+    const files = shown.filter((item) => item.type === "file");
     const placer = await this.openPlacer();
+    // A still waits for its clip, so that Files keeps the two as one live photo.
+    const made: SourceItem[] = [];
     for (const [index, file] of files.entries()) {
       this.onProgress(index, files.length);
-      try {
-        if (tool === "unzip") await this.unzip(file, password);
-        else await this.save(placer, [{ ...file, ...(await this.change(tool, file)) }]);
-      } catch (error) {
-        this.fail(file.path, toFailure(error));
+      const fail = (error: unknown) => this.fail(file.path, toFailure(error));
+      if (tool === "unzip") {
+        await this.unzip(file, password).catch(fail);
+        continue;
       }
+      const changed = await this.change(tool, file).catch(fail);
+      if (changed) made.push({ ...file, ...changed, isClip: made.length > 0 });
+      if (!files[index + 1]?.isClip) await this.save(placer, made.splice(0)).catch(fail);
     }
   }
 
@@ -119,24 +125,19 @@ export class ToolRun {
   }
 
   private async save(placer: InboxPlacer, items: SourceItem[]): Promise<void> {
-    const { database, files, folders, clock, crypto } = this.platform;
-    const batchId = newId(crypto);
-    const placed: NewReceivedFile[] = [];
+    const placed: SourceItem[] = [];
     try {
-      for (const { type, source, path, size, modifiedAt } of items) {
-        if (type === "folder") {
-          await placer.folderFor(path);
+      for (const item of items) {
+        if (item.type === "folder") {
+          await placer.folderFor(item.path);
           continue;
         }
-        const relativePath = await placer.place(source, path);
-        const localUri = files.join(folders.inbox, relativePath);
-        const id = itemId(batchId, placed.length);
-        placed.push({ id, localUri, relativePath, sizeBytes: size, modifiedAt });
-        this.result.saved.push(relativePath);
+        const path = await placer.place(item.source, item.path);
+        placed.push({ ...item, path });
+        this.result.saved.push(path);
       }
     } finally {
-      const origin = { transferId: null, senderName: null, receivedAt: clock.now() };
-      addReceivedFiles(database, placed, origin);
+      addOwnFiles(this.platform, placed);
     }
   }
 
@@ -166,4 +167,8 @@ export class ToolRun {
   private newPlace(): string {
     return this.platform.files.join(this.folder, `work-${++this.places}`);
   }
+}
+
+function isInside(uri: string, folder: string): boolean {
+  return uri.startsWith(`${folder}/`) || uri.startsWith(`${folder}\\`);
 }

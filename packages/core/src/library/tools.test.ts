@@ -137,3 +137,14 @@ test("a scan is kept as a document", async () => {
   expect(await run(api.tools.keep({ uri: "/in/0", name: "Scan.pdf" }))).toBe("Scan.pdf");
   expect(await list()).toMatchObject([{ name: "Scan.pdf", kind: "document", sizeBytes: 4 }]);
 });
+
+test.each(["compress", "strip"])("%s keeps a live photo as one", async (tool) => {
+  const { api, disk, run, list, paths } = await setUp({});
+  disk.put("/still", sample("tagged.heic"));
+  disk.put("/clip", sample("tagged.mov"));
+  const pick = { uri: "/still", name: "a.heic", clip: { uri: "/clip", name: "a.mov" } };
+  expect((await run(api.tools.run(tool, [pick]))).saved).toHaveLength(2);
+  await api.vault.setPasscode("246810");
+  await run(api.vault.moveIn((await list({ kind: "photo" }))[0].id));
+  expect(await paths()).toEqual([]);
+});

@@ -2,13 +2,15 @@ import { base64 } from "@scure/base";
 import pLimit from "p-limit";
 import { Failure } from "../failure";
 import type { Platform } from "../ports/platform";
-import { sameBytes, toUtf8 } from "../util/bytes";
+import { concatBytes, NO_BYTES, sameBytes, toUtf8 } from "../util/bytes";
 import type { VaultStatus } from "./api";
 import { isValidPasscode } from "./passcode";
+import { readPasscodeCopy, writePasscodeCopy } from "./passcode-copy";
 import { vaultLock } from "./schema";
 
 const ENTRIES_BEFORE_WAIT = 5;
 const WAIT_MS = 30_000;
+const SALT_BYTES = 16;
 /** OWASP's choice for 16 MiB of memory, which any phone can spare. */
 const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
 
@@ -20,7 +22,7 @@ export class VaultLock {
   private readonly inTurn = pLimit(1);
 
   constructor(
-    private readonly platform: Pick<Platform, "kind" | "database" | "crypto" | "clock">,
+    private readonly platform: Platform,
     private readonly onChange: (status: VaultStatus) => void,
   ) {}
 
@@ -38,14 +40,33 @@ export class VaultLock {
     return this.change(async () => {
       if (!isValidPasscode(passcode)) throw new Failure("wrong-passcode");
       if (this.stored()) await this.check(current);
-      const salt = this.platform.crypto.randomBytes(16);
-      const hash = await this.hash(passcode, salt);
-      const secret = { salt: base64.encode(salt), passcodeHash: base64.encode(hash) };
-      this.platform.database
-        .insert(vaultLock)
-        .values({ id: 1, ...secret })
-        .onConflictDoUpdate({ target: vaultLock.id, set: secret })
-        .run();
+      const salt = this.platform.crypto.randomBytes(SALT_BYTES);
+      const secret = concatBytes([salt, await this.hash(passcode, salt)]);
+      if (this.stored()) await writePasscodeCopy(this.platform, secret);
+      this.store(secret);
+    });
+  }
+
+  /** Call it before a file moves in. Rejects with `locked` if no passcode is set. */
+  keepCopy(): Promise<void> {
+    return this.inTurn(() => {
+      const stored = this.stored();
+      if (!stored) throw new Failure("locked");
+      const parts = [stored.salt, stored.passcodeHash].map((part) => base64.decode(part));
+      return writePasscodeCopy(this.platform, concatBytes(parts));
+    });
+  }
+
+  /**
+   * Gives private files that outlived their database their passcode back. If its copy is gone too,
+   * nothing opens them, since anyone could otherwise set a new one.
+   */
+  restore(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.stored()) return;
+      this.store((await readPasscodeCopy(this.platform)) ?? NO_BYTES);
+      // The count of wrong entries was lost as well.
+      this.update({ retryAt: this.platform.clock.now() + WAIT_MS });
     });
   }
 
@@ -109,6 +130,18 @@ export class VaultLock {
 
   private hash(passcode: string, salt: Uint8Array): Promise<Uint8Array> {
     return this.platform.crypto.scrypt(toUtf8(passcode), salt, SCRYPT_COST);
+  }
+
+  private store(saltAndHash: Uint8Array): void {
+    const secret = {
+      salt: base64.encode(saltAndHash.subarray(0, SALT_BYTES)),
+      passcodeHash: base64.encode(saltAndHash.subarray(SALT_BYTES)),
+    };
+    this.platform.database
+      .insert(vaultLock)
+      .values({ id: 1, ...secret })
+      .onConflictDoUpdate({ target: vaultLock.id, set: secret })
+      .run();
   }
 
   private stored() {

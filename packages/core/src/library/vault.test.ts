@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { Failure } from "../failure";
 import { phoneWith } from "../testing/library-scene";
 import { vaultLock } from "./schema";
@@ -18,7 +18,14 @@ async function phoneWithPasscode(contents = { "secret.jpg": "s", "plain.txt": "p
     await scene.run(scene.api.vault.moveIn(file.id));
     return file;
   };
-  return Object.assign(scene, { hide });
+  /** The hash takes real time, and the disk the fake clock's. */
+  const changePasscode = async (passcode) => {
+    const done = vi.fn();
+    const change = scene.api.vault.setPasscode(passcode, PASSCODE).finally(done);
+    await vi.waitUntil(() => scene.clock.advance(1).then(() => done.mock.calls.length), 60_000);
+    await change;
+  };
+  return Object.assign(scene, { hide, changePasscode });
 }
 
 test("nothing moves in before a passcode is set", async () => {
@@ -76,7 +83,7 @@ test("History forgets a private file's name, also where it was sent on and once 
   await hide("secret");
   await run(api.files.remove(id));
   expect(await history()).not.toContain("secret");
-  expect(phone.disk.below("/vault")).toEqual([]);
+  expect(phone.disk.below("/vault").map(({ path }) => path)).toEqual(["/vault/passcode"]);
 });
 
 test("moving out goes back to the old folder, and overwrites nothing", async () => {
@@ -115,7 +122,8 @@ test.each(["ensureFolder", "move"])(
     const scene = await phoneWithPasscode();
     const { phone } = scene;
     const [file] = await scene.list({ search: "secret" });
-    phone.disk.onOperation = (name) => name === step && phone.kill();
+    phone.disk.onOperation = (name, path) =>
+      name === step && path.includes(file.id) && phone.kill();
     scene.api.vault.moveIn(file.id);
     await scene.clock.advance(100);
     phone.disk.onOperation = undefined;
@@ -146,13 +154,13 @@ test("five wrong entries mean 30 s, however they are made and through a restart"
 });
 
 test("changing the passcode needs the old one, and draws a new salt", async () => {
-  const { api, phone } = await phoneWithPasscode({});
+  const { api, phone, changePasscode } = await phoneWithPasscode({});
   const stored = () => phone.storage.database.select().from(vaultLock).get().passcodeHash;
   const first = stored();
   expect(await codeOf(api.vault.setPasscode("135790"))).toBe("wrong-passcode");
-  await api.vault.setPasscode(PASSCODE, PASSCODE);
+  await changePasscode(PASSCODE);
   expect(stored()).not.toBe(first);
-  await api.vault.setPasscode("135790", PASSCODE);
+  await changePasscode("135790");
   expect(await codeOf(api.vault.unlock(PASSCODE))).toBe("wrong-passcode");
   expect(await codeOf(api.vault.unlock("135790"))).toBe("ok");
 });
@@ -169,4 +177,73 @@ test("going to the background during the check keeps it locked", async () => {
   const { vault } = (await phoneWithPasscode({})).api;
   await Promise.all([vault.unlock(PASSCODE), vault.lock()]);
   expect((await vault.status()).isOpen).toBe(false);
+});
+
+test("History forgets a copy that was sent in a folder, or under another extension", async () => {
+  const { phone, laptop, hide } = await phoneWithPasscode({ "secret.heic": "still" });
+  const { modifiedAt } = phone.disk.node("/inbox/secret.heic");
+  phone.disk.put("/copies/secret.heic", "still", { modifiedAt: 5000 });
+  phone.disk.put("/copies/secret.jpg", "smaller", { modifiedAt });
+  phone.disk.put("/copies/not secret.heic", "still", { modifiedAt });
+  const { id } = await phone.send(laptop, "/copies");
+  await phone.ended();
+  await hide("secret");
+  const items = await phone.api.transfers.items(id);
+  expect(items.map((item) => item.relativePath)).toEqual(["copies/not secret.heic"]);
+});
+
+test("an entry whose file was replaced neither deletes, hides nor names the new one", async () => {
+  const { api, phone, laptop, list, run } = await phoneWithPasscode({ "a.txt": "first" });
+  for (const content of ["second", "third"]) {
+    phone.disk.delete("/inbox/a.txt");
+    laptop.disk.put("/a.txt", content);
+    await laptop.send(phone, "/a.txt");
+    await laptop.ended();
+  }
+  const [third, second, first] = await list();
+  await run(api.files.remove(first.id));
+  expect(await codeOf(run(api.vault.moveIn(second.id)))).toBe("source-missing");
+  expect((await run(api.files.readText(third.id))).text).toBe("third");
+  await run(api.vault.moveIn(third.id));
+  expect(await list()).toEqual([]);
+});
+
+test("a tool copies no private file into Files", async () => {
+  const { api, hide, run } = await phoneWithPasscode();
+  await hide("secret");
+  const result = await run(api.tools.run("strip", [{ uri: "/vault", name: "vault" }]));
+  expect(result).toEqual({ saved: [], failed: [], converted: [] });
+});
+
+async function phoneThatLostItsRecords(prepare = async (_scene) => {}) {
+  const scene = await phoneWithPasscode();
+  await scene.hide("secret");
+  await prepare(scene);
+  scene.phone.storage.connection.exec("delete from vault_lock; delete from received_files");
+  await scene.restart();
+  return scene;
+}
+
+test("private files that outlive their records stay behind the latest passcode", async () => {
+  const { api, clock, paths } = await phoneThatLostItsRecords((scene) =>
+    scene.changePasscode("135790"),
+  );
+  expect(await paths()).toEqual([]);
+  expect(await codeOf(api.vault.unlock("135790"))).toBe("too-many-attempts");
+  await clock.advance(30_000);
+  expect(await codeOf(api.vault.setPasscode("111111"))).toBe("wrong-passcode");
+  expect(await codeOf(api.vault.unlockWithBiometrics())).toBe("locked");
+  expect(await codeOf(api.vault.unlock(PASSCODE))).toBe("wrong-passcode");
+  await api.vault.unlock("135790");
+  expect(await paths({ isPrivate: true })).toEqual(["secret.jpg"]);
+});
+
+test("losing the passcode's copy too opens nothing, and deletes nothing", async () => {
+  const { api, clock, phone } = await phoneThatLostItsRecords(async ({ phone }) =>
+    phone.disk.delete("/vault/passcode"),
+  );
+  await clock.advance(30_000);
+  expect(await codeOf(api.vault.setPasscode("111111"))).toBe("wrong-passcode");
+  expect(await codeOf(api.vault.unlock(""))).toBe("wrong-passcode");
+  expect(Object.keys(phone.disk.tree("/vault"))).toEqual([expect.stringMatching(/secret\.jpg$/)]);
 });

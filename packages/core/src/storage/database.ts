@@ -16,6 +16,7 @@ export function toStorageFailure(error: unknown): Failure {
   if (error instanceof Failure) return error;
   // Drizzle's own message quotes the query with its values; the driver's names the cause.
   const cause = error instanceof Error && error.cause instanceof Error ? error.cause : error;
+  if (cause instanceof Failure) return cause;
   const text = cause instanceof Error ? cause.message : String(cause);
   if (/disk is full/.test(text)) return new Failure("no-space");
   const isDamage = /malformed|not a database|no such table/.test(text);

@@ -16,15 +16,17 @@ export async function phoneWith(
     await phone.ended();
   }
 
-  const open = () => {
+  const open = async () => {
     const { context } = phone.engine;
-    return createLibrary({ ...context, platform: { ...context.platform, ...ports } }).api;
+    const library = createLibrary({ ...context, platform: { ...context.platform, ...ports } });
+    await clock.run(library.start());
+    return library.api;
   };
   const scene = {
     phone,
     laptop,
     clock,
-    api: open(),
+    api: await open(),
     run: <Result>(work: Promise<Result>) => clock.run(work),
     list: async (query: FileQuery = {}) =>
       (await scene.api.files.list(query, { offset: 0, limit: 100 })).files,
@@ -33,8 +35,7 @@ export async function phoneWith(
     async restart() {
       phone.kill();
       await phone.boot();
-      scene.api = open();
-      await clock.advance(100);
+      scene.api = await open();
     },
   };
   return scene;

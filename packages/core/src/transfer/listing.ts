@@ -107,7 +107,7 @@ const STILL = /\.(heic|heif|jpe?g)$/i;
 const CLIP = /\.mov$/i;
 
 /** On a disk, a live photo is a still and a `.mov` of one name. The clip moves behind its still. */
-function pairLivePhotos(items: SourceItem[]): SourceItem[] {
+export function pairLivePhotos(items: SourceItem[]): SourceItem[] {
   const loose = items.filter(
     (item) => item.type === "file" && !item.isClip && CLIP.test(item.path),
   );

@@ -11,8 +11,8 @@ export async function showWindow(
   { options, output, interrupted }: Shell,
   { open, windowPort }: WindowOptions,
 ): Promise<ExitCode> {
-  const { data, out, bind, name, port } = options;
-  const settings = { data, inbox: out, bind, name, port, windowPort, browser: open };
+  const { data, out, bind, name, port, repair } = options;
+  const settings = { data, inbox: out, bind, name, port, repair, windowPort, browser: open };
   const window = await openWindow(settings).catch((error) => {
     throw error instanceof WindowMissing ? new CommandError(EXIT.failed, error.message) : error;
   });

@@ -1,5 +1,6 @@
 import { Failure } from "@dfs/core/failure";
 import type { Database } from "@dfs/core/ports/platform";
+import { isDamaged, setDatabaseAside } from "@dfs/core/storage/repair";
 import { drizzle } from "drizzle-orm/expo-sqlite/driver";
 import {
   openDatabaseSync,
@@ -8,10 +9,19 @@ import {
   type SQLiteExecuteSyncResult,
   type SQLiteStatement,
 } from "expo-sqlite";
-import { APP_FOLDERS, resolvePath } from "./uris";
+import { files } from "./files";
+import { APP_FOLDERS, resolvePath, SCRATCH } from "./uris";
 
 const FILE = "dfs.db";
 const KEPT_STATEMENTS = 128;
+
+function explained<Result>(run: () => Result): Result {
+  try {
+    return run();
+  } catch (error) {
+    throw /not a database|malformed/.test(String(error)) ? new Failure("database-damaged") : error;
+  }
+}
 
 /** A statement that is not read to its end stays active, and blocks the next commit. */
 function readToEnd(result: SQLiteExecuteSyncResult<unknown>) {
@@ -50,16 +60,26 @@ function withStatementCache(sqlite: SQLiteDatabase) {
   }
 
   const prepareSync = (sql: string) => ({
-    executeSync: (params: SQLiteBindParams) => readToEnd(statementFor(sql).executeSync(params)),
+    executeSync: (params: SQLiteBindParams) =>
+      explained(() => readToEnd(statementFor(sql).executeSync(params))),
     executeForRawResultSync: (params: SQLiteBindParams) =>
-      readToEnd(statementFor(sql).executeForRawResultSync(params)),
+      explained(() => readToEnd(statementFor(sql).executeForRawResultSync(params))),
   });
   return Object.assign(sqlite, { prepareSync });
 }
 
+/** The library shares one connection among all who open a file, and closes it with the last. */
+const opened: SQLiteDatabase[] = [];
+
+function connect(): SQLiteDatabase {
+  const sqlite = openDatabaseSync(FILE, {}, resolvePath(APP_FOLDERS.private));
+  opened.push(sqlite);
+  return sqlite;
+}
+
 export function openDatabase(): Database {
-  try {
-    const sqlite = openDatabaseSync(FILE, {}, resolvePath(APP_FOLDERS.private));
+  return explained(() => {
+    const sqlite = connect();
     sqlite.execSync(`
       PRAGMA busy_timeout = 5000;
       PRAGMA journal_mode = WAL;
@@ -67,8 +87,17 @@ export function openDatabase(): Database {
       PRAGMA foreign_keys = ON;
     `);
     return drizzle(withStatementCache(sqlite));
-  } catch (error) {
-    if (/not a database|malformed/.test(String(error))) throw new Failure("database-damaged", FILE);
-    throw error;
-  }
+  });
+}
+
+export function closeDatabase(): void {
+  for (const sqlite of opened.splice(0)) sqlite.closeSync();
+}
+
+/** Sets the database aside if it is damaged. The engine must not be running. */
+export async function repairDatabase(): Promise<void> {
+  const sqlite = connect();
+  if (!isDamaged((statement) => sqlite.execSync(statement))) return;
+  closeDatabase();
+  await setDatabaseAside(files, { folder: APP_FOLDERS.private, name: FILE, scratch: SCRATCH });
 }

@@ -9,7 +9,7 @@ import { files } from "./files";
 import { network } from "./network";
 import { secrets } from "./secrets";
 import { sockets } from "./sockets";
-import { APP_FOLDERS } from "./uris";
+import { APP_FOLDERS, SCRATCH } from "./uris";
 import { clearWorkingCopies } from "./working-copies";
 
 /** All that transfers and rooms need. The codecs and archives are added by `connectApp`. */
@@ -23,8 +23,7 @@ export function createPhonePlatform(): Platform {
     defaultName: ownName || modelName || "Phone",
     folders: {
       inbox: APP_FOLDERS.inbox,
-      // Not the cache, which the system may empty before a transfer resumes.
-      scratch: `${APP_FOLDERS.private}/scratch`,
+      scratch: SCRATCH,
       vault: `${APP_FOLDERS.private}/vault`,
     },
     clock,

@@ -12,6 +12,9 @@ export const APP_FOLDERS = {
   cache: "app://cache",
 } as const;
 
+/** Not in the cache, which the system may empty before a transfer resumes. */
+export const SCRATCH = `${APP_FOLDERS.private}/scratch`;
+
 const documents = fileSystem.documentDirectory;
 const iosContainer = documents.replace(/Documents\/$/, "");
 
