@@ -92,6 +92,7 @@ export class LabBrowser {
       // Watching requests would copy every upload to the driver.
       networkEnabled: false,
       timeout: 90_000,
+      protocolTimeout: 900_000,
       signal: ending.signal,
     });
     return new LabBrowser(driver, downloads);

@@ -33,7 +33,7 @@ export function Feed() {
       {feed.length === 0 ? (
         <Empty />
       ) : (
-        <LongList class="cards" entries={feed} step={24}>
+        <LongList entries={feed} step={24}>
           {cardOf}
         </LongList>
       )}

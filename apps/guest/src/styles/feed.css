@@ -45,11 +45,6 @@
   contain-intrinsic-size: auto 48px;
 }
 
-.cards {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  gap: 10px;
-}
 .card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -60,6 +55,9 @@
   background: var(--color-card);
   content-visibility: auto;
   contain-intrinsic-size: auto 200px;
+}
+.card + .card {
+  margin-top: 10px;
 }
 .arrival {
   display: flex;

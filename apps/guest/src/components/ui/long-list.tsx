@@ -3,7 +3,7 @@ import { useEffect, useState } from "preact/hooks";
 import { useInSight } from "./use-in-sight";
 
 interface LongListProps<Entry> {
-  class: string;
+  class?: string;
   entries: readonly Entry[];
   step: number;
   children(entry: Entry): ComponentChildren;
