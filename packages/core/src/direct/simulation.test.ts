@@ -27,6 +27,8 @@ const sends = fc.record({
 const faults = fc.record({
   // Counted in timers, not in time, so that faults land between any two steps of the engine.
   after: fc.oneof(fc.nat(12), fc.nat(60), fc.nat(150)),
+  // Most of those steps move no data, so half of the faults first wait for a write.
+  waitsForWrite: fc.boolean(),
   who: fc.nat(1),
   amount: fc.nat(1 << 30),
   kind: fc.constantFrom(
@@ -48,6 +50,7 @@ const faults = fc.record({
 const scenarios = fc.record({
   seed: fc.nat(),
   delayMs: fc.constantFrom(0, 1, 30),
+  bytesPerMs: fc.constantFrom(4000, 50_000),
   operationMs: fc.constantFrom(0.05, 2),
   splitsReads: fc.boolean(),
   foldsNames: fc.boolean(),
@@ -59,6 +62,7 @@ const scenarios = fc.record({
 class Run {
   /** The hash of every content that each source has had. */
   versions = new Map();
+  writes = 0;
   oneShot;
 
   constructor(scenario) {
@@ -67,6 +71,7 @@ class Run {
     this.clock = this.world.clock;
     this.devices = [this.world.addDevice("One"), this.world.addDevice("Two")];
     this.world.network.delayMs = scenario.delayMs;
+    this.world.network.bytesPerMs = scenario.bytesPerMs;
     this.world.network.tamper = (bytes, socket) => this.tamper(bytes, socket);
   }
 
@@ -78,6 +83,9 @@ class Run {
         operationMs: scenario.operationMs,
       });
       for (const path of ["a.jpg", "trip/kept"]) device.disk.put(`${INBOX}/${path}`, "older");
+      device.disk.onOperation = (name) => {
+        if (name === "write") this.writes++;
+      };
       device.answer = ({ id }) => {
         const { api, life } = device;
         life.after(scenario.thinkMs, () => api.questions.answer(id, true));
@@ -114,8 +122,13 @@ class Run {
     return cuts.map((start, index) => bytes.subarray(start, cuts[index + 1]));
   }
 
-  async inflict({ after, who, kind, amount }) {
+  async inflict({ after, waitsForWrite, who, kind, amount }) {
     let steps = after;
+    if (waitsForWrite) {
+      const [writes, deadline] = [this.writes + 1 + (amount % 2), this.clock.now() + 2000];
+      await this.clock.until(() => this.writes >= writes || this.clock.now() > deadline, 600_000);
+      steps %= 10;
+    }
     await this.clock.until(() => steps-- <= 0, 600_000);
     const { network } = this.world;
     const device = this.devices[who];
