@@ -1,4 +1,5 @@
 import { join } from "node:path";
+import sharp from "sharp";
 import { describe, expect } from "vitest";
 import { hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
 import { test } from "./support/test.ts";
@@ -33,6 +34,14 @@ describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
     await drop(member, report);
     await host.shows("Saved");
     expect(await hashFile(join(host.device.inbox, "report.pdf"))).toBe(await hashFile(report));
+
+    const photo = join(lab.folder(), "sky.jpg");
+    await sharp({ create: { width: 800, height: 600, channels: 3, background: "teal" } }).toFile(
+      photo,
+    );
+    await drop(member, photo);
+    for (const window of [host, member])
+      await window.button("Show sky.jpg").locator("img[src^='data:image/jpeg']").waitFor();
 
     await member.page.getByRole("switch", { name: "Save automatically" }).click();
     await host.press("Add items");

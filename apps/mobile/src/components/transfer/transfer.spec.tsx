@@ -1,5 +1,5 @@
 import * as format from "@dfs/view/format";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Burnt from "burnt";
 import { openApp, setUpScene, tap } from "@/testing/phone";
 
@@ -68,4 +68,23 @@ test("10,000 items render a screenful, and a tick redraws only the item that mov
   await tap("Cancel");
   await tap("Cancel transfer");
   await screen.findByText("Items that had fully arrived are kept.");
+});
+
+test("a text goes into a new room from Send, and the host can take it back and close", async () => {
+  await openApp("/send");
+  await tap("Text", "tab");
+  await fireEvent.changeText(screen.getByLabelText("Text or link"), "Meet at the gate");
+  await tap("Next");
+  await tap(/New group room/, "radio");
+  await tap("Send to a new room");
+  await screen.findByLabelText("QR code");
+  await screen.findByText("Meet at the gate");
+
+  await tap(/^Withdraw ./);
+  await tap("Withdraw");
+  await screen.findByText("Nothing shared yet");
+  await tap("Close room");
+  await screen.findByText("Close the room?");
+  await tap("Close room");
+  await waitFor(async () => expect(await scene.app.api.rooms.list()).toEqual([]));
 });

@@ -21,9 +21,9 @@ export function useOverlay(onBack?: () => void): void {
   }, [onBack]);
 }
 
-/** Keeps TalkBack out of what an overlay covers. Elsewhere a modal does that by itself. */
+/** Keeps screen readers out of what an overlay covers. On the web a dialog does that by itself. */
 export function Underlay({ children }: { children: ReactNode }) {
-  const isCovered = useOpenOverlays((count) => count > 0 && Platform.OS === "android");
+  const isCovered = useOpenOverlays((count) => count > 0 && Platform.OS !== "web");
   return (
     <View collapsable={false} aria-hidden={isCovered} className="flex-1">
       {children}
