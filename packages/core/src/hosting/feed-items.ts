@@ -12,6 +12,11 @@ export function feedItemOf(item: OfferedItem, index: number): FeedItem {
   return { ...offeredOf(item), index, kind: item.type === "folder" ? "other" : kindOf(item.path) };
 }
 
+/** For an item that was taken out or made private. It keeps its place in the list. */
+export function withoutName<Listed extends OfferedItem>(item: Listed): Listed {
+  return { ...item, path: item.path.replace(/[^/]+$/, "…") };
+}
+
 export function dropOf(posted: Posted): Drop {
   return {
     ...posted,

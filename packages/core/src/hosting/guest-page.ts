@@ -14,7 +14,7 @@ export function contentSecurityPolicy(page: GuestPage): string {
     `script-src ${allow(page.scriptHashes)} 'wasm-unsafe-eval'`,
     `style-src ${allow(page.styleHashes) || "'none'"}`,
     "worker-src blob:",
-    "connect-src 'self' blob:",
+    "connect-src 'self'",
     "img-src blob: data:",
     "media-src blob:",
     "base-uri 'none'",

@@ -14,3 +14,7 @@ export function newId(crypto: Pick<Crypto, "randomBytes">): string {
 export function itemId(transferId: string, index: number): string {
   return transferId.slice(0, 28) + index.toString(16).padStart(8, "0");
 }
+
+export function itemIndex(id: string): number {
+  return Number.parseInt(id.slice(-8), 16);
+}

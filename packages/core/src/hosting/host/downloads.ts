@@ -48,12 +48,12 @@ export class Downloads {
 
   private async send(request: DownloadRequest): Promise<void> {
     const { lane, drop, indexes } = request;
-    const { crypto, files } = this.context.platform;
+    const { crypto, platform } = this.context;
     const picked = pickItems(drop.items, indexes);
     // A member who saves the host's own files is a transfer in History. Relaying is not.
     const record = drop.isOwn ? await this.recordFor(request, picked) : undefined;
     const source: ItemSource = {
-      open: async (item) => openDropItem(files, drop, found(indexes[item.index]), lane),
+      open: async (item) => openDropItem(platform, drop, found(indexes[item.index]), lane),
     };
     const items = record?.items ?? picked;
     const { chunkBytes } = this.pace();

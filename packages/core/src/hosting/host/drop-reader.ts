@@ -1,17 +1,24 @@
+import { hex } from "@scure/base";
+import { sql } from "drizzle-orm";
 import type { Lane } from "../../channel/lane";
 import { Failure } from "../../failure";
-import type { FileReader, Files } from "../../ports/files";
+import type { FileReader } from "../../ports/files";
+import type { Platform } from "../../ports/platform";
 import type { StoredItem } from "../../storage/transfer-items";
 import { stagingFolderOf } from "../../transfer/inbox-sink";
 import { type ItemReader, pickedSource } from "../../transfer/item-source";
 import { toUtf8 } from "../../util/bytes";
+import { itemId } from "../../util/ids";
 import { ignore } from "../../util/ignore";
 import { found } from "../open-room";
 import type { HostedDrop } from "./hosted-drop";
 
+/** Some disks keep dates in steps of two seconds. */
+const DATE_SLACK_MS = 2000;
+
 /** Reads an item of a drop, also while it is still reaching the host. */
 export async function openDropItem(
-  files: Files,
+  platform: Platform,
   drop: HostedDrop,
   index: number,
   lane: Lane,
@@ -19,20 +26,26 @@ export async function openDropItem(
   const item = found(drop.items[index]);
   const fault = drop.faultOf(item);
   if (fault) throw new Failure(fault);
-  if (drop.isOwn) return pickedSource(files, drop.items).open(item, lane);
-  return new RelayReader(files, drop, index, lane).opened();
+  if (drop.isOwn) return pickedSource(platform.files, drop.items).open(item, lane);
+  return new RelayReader(platform, drop, index, lane).opened();
 }
 
 /** Without a lane, it waits for as long as the item is still coming. */
-export async function readDropText(files: Files, drop: HostedDrop, index: number, lane?: Lane) {
+export async function readDropText(
+  platform: Platform,
+  drop: HostedDrop,
+  index: number,
+  lane?: Lane,
+) {
   const item = found(drop.items[index]);
   if (item.type !== "text" || drop.withdrawnItems.has(index)) throw new Failure("not-found");
   if (drop.isOwn) return toUtf8(item.source);
-  const reader = await new RelayReader(files, drop, index, lane).opened();
+  const reader = await new RelayReader(platform, drop, index, lane).opened();
   try {
-    // Only verified bytes are shown.
-    await reader.knownHash();
-    return await reader.read(0, reader.size);
+    const sha256 = await reader.knownHash();
+    const bytes = await reader.read(0, reader.size);
+    if (hex.encode(platform.crypto.sha256(bytes)) !== sha256) throw new Failure("source-changed");
+    return bytes;
   } finally {
     await reader.close();
   }
@@ -49,7 +62,7 @@ class RelayReader implements ItemReader {
   private saved: FileReader | undefined;
 
   constructor(
-    private readonly files: Files,
+    private readonly platform: Platform,
     private readonly drop: HostedDrop,
     private readonly index: number,
     private readonly lane: Lane | undefined,
@@ -70,8 +83,8 @@ class RelayReader implements ItemReader {
       if (staged?.length === length) return staged;
     }
     // A staging file that is gone or short has just been moved, or is being sent afresh.
-    const { savedAs } = await this.whileSame(() => false);
-    this.saved ??= await this.files.openReader(this.files.join(this.inbox, savedAs ?? ""));
+    await this.whileSame(() => false);
+    this.saved ??= await this.openSaved();
     return this.saved.read(offset, length);
   }
 
@@ -87,14 +100,28 @@ class RelayReader implements ItemReader {
     await this.saved?.close();
   }
 
-  private get inbox(): string {
-    return this.drop.row.inbox ?? "";
+  /** Another file can come to have its name, and not a byte of that one may reach the room. */
+  private async openSaved(): Promise<FileReader> {
+    const { database, files } = this.platform;
+    const id = itemId(this.drop.row.transferId ?? "", this.index);
+    const [entry] = database.values<[string, number]>(
+      sql`select local_uri, received_at from received_files where id = ${id} and not is_private`,
+    );
+    if (!entry) throw new Failure("source-missing");
+    const [uri, receivedAt] = entry;
+    const reader = await files.openReader(uri);
+    // A disk that cannot keep the sender's date has the time of writing.
+    const isNewer = reader.modifiedAt > Math.max(this.modifiedAt, receivedAt) + DATE_SLACK_MS;
+    if (reader.size === this.size && !isNewer) return reader;
+    await reader.close();
+    throw new Failure("source-changed");
   }
 
   /** Opened for each chunk: a handle kept open could stop the file from being moved. */
   private async readStaged(offset: number, length: number): Promise<Uint8Array> {
-    const { files } = this;
-    const staging = stagingFolderOf(files, this.inbox, this.drop.row.transferId ?? "");
+    const { files } = this.platform;
+    const { inbox, transferId } = this.drop.row;
+    const staging = stagingFolderOf(files, inbox ?? "", transferId ?? "");
     const reader = await files.openReader(files.join(staging, String(this.index)));
     try {
       return await reader.read(offset, length);

@@ -22,7 +22,7 @@ export function hostsDropView(hosted: HostedDrop): RoomDrop {
 
 export function hostsItemViews(hosted: HostedDrop): RoomItem[] {
   const { transferId } = hosted.row;
-  return hosted.items.map((item) => {
+  return hosted.listed().map((item) => {
     const available = !hosted.faultOf(item);
     const isSaved = transferId !== null && item.status === "done";
     const unsaved = hosted.record && available ? "saving" : "unsaved";

@@ -3,9 +3,10 @@ import type { FailureCode } from "../../failure";
 import type { StoredItem } from "../../storage/transfer-items";
 import { isSettled, totalSize } from "../../transfer/item";
 import type { TransferRecord } from "../../transfer/transfer-record";
+import { itemId, itemIndex } from "../../util/ids";
 import { Signal } from "../../util/signal";
 import type { DropStatus } from "../feed";
-import { offeredOf, pictureKindOf } from "../feed-items";
+import { offeredOf, pictureKindOf, withoutName } from "../feed-items";
 import { ROOM_LIMITS } from "../limits";
 import { type Posted, PREVIEW_ITEMS } from "../messages";
 import { fromRuns, toRuns } from "../runs";
@@ -41,6 +42,16 @@ export class HostedDrop {
     return this.row.transferId === null;
   }
 
+  /** The items that are read from this entry of the host's Files. */
+  indexesOf(file: { id: string; uri: string }): number[] {
+    const { transferId } = this.row;
+    if (transferId !== null) {
+      const index = itemIndex(file.id);
+      return itemId(transferId, index) === file.id ? [index] : [];
+    }
+    return this.items.filter(({ source }) => source === file.uri).map(({ index }) => index);
+  }
+
   /** Whether the item waits for a sender who has gone. */
   isStalled(item: StoredItem): boolean {
     return !this.isOwn && !this.record && !isSettled(item) && !this.withdrawnItems.has(item.index);
@@ -51,6 +62,13 @@ export class HostedDrop {
     if (this.row.withdrawn || this.withdrawnItems.has(item.index)) return "withdrawn";
     if (item.status === "failed") return item.errorCode ?? "unexpected";
     return this.isStalled(item) ? "abandoned" : undefined;
+  }
+
+  /** Its items as anyone may see them. */
+  listed(count?: number): StoredItem[] {
+    const shown = (item: StoredItem) =>
+      this.withdrawnItems.has(item.index) ? withoutName(item) : item;
+    return this.items.slice(0, count).map(shown);
   }
 
   /** Call it after any change but progress. */
@@ -82,7 +100,7 @@ export class HostedDrop {
       itemCount: items.length,
       totalBytes,
       arrivedBytes: this.isOwn ? totalBytes : arrivedBytes,
-      preview: items.slice(0, PREVIEW_ITEMS).map(offeredOf),
+      preview: this.listed(PREVIEW_ITEMS).map(offeredOf),
       thumbnailsUpTo: 0,
       // Those that do not fit are still refused when asked for.
       unavailable: toRuns(unavailable).slice(0, ROOM_LIMITS.runs),

@@ -2,6 +2,7 @@ import type { Channel } from "../../channel/channel";
 import type { EngineContext } from "../../engine-context";
 import { Failure, type FailureCode } from "../../failure";
 import { formatAddress } from "../../nearby/address";
+import type { Cancel } from "../../ports/clock";
 import type { TakenDraft } from "../../transfer/drafts";
 import { fromUtf8 } from "../../util/bytes";
 import { ignore } from "../../util/ignore";
@@ -44,6 +45,7 @@ export class HostedRoom implements OpenRoom {
   private readonly downloads: Downloads;
   private readonly own: OwnDrops;
   private readonly news: Batch<void>;
+  private readonly stopWatching: Cancel;
   private toldRoster = "";
   private readonly lifetime: Lifetime;
   private ending: { code: FailureCode | null; done: Promise<void> } | undefined;
@@ -67,6 +69,7 @@ export class HostedRoom implements OpenRoom {
     this.uploads = new Uploads(context, store.row, this.keeper, pace);
     this.downloads = new Downloads(context, store.row, pace);
     this.own = new OwnDrops(context, store.row, this.keeper);
+    this.stopWatching = context.departures.subscribe((file) => this.takeOutFile(file));
     this.membership = new Membership(context, store, {
       onSession: (session) => this.serve(session),
       onChange: () => this.changed(),
@@ -131,7 +134,7 @@ export class HostedRoom implements OpenRoom {
   }
 
   async text(dropId: string, index: number): Promise<string> {
-    return fromUtf8(await readDropText(this.context.platform.files, this.find(dropId), index));
+    return fromUtf8(await readDropText(this.context.platform, this.find(dropId), index));
   }
 
   drop(draft: TakenDraft): Promise<string> {
@@ -185,7 +188,7 @@ export class HostedRoom implements OpenRoom {
       uploads,
       downloads,
       member: () => found(this.membership.roster.get(session.memberId)),
-      readText: (drop, index, lane) => readDropText(this.context.platform.files, drop, index, lane),
+      readText: (drop, index, lane) => readDropText(this.context.platform, drop, index, lane),
       withdraw: (drop, indexes) => this.takeOut(drop, indexes),
       onActivity: () => this.lifetime.used(),
     });
@@ -198,6 +201,14 @@ export class HostedRoom implements OpenRoom {
   private takeOut(drop: HostedDrop, indexes: number[] | null): void {
     this.keeper.withdraw(drop, indexes);
     this.uploads.withdrew(drop);
+  }
+
+  /** What the host deletes or makes private leaves the room. */
+  private takeOutFile(file: { id: string; uri: string }): void {
+    for (const drop of this.keeper.list()) {
+      const indexes = drop.indexesOf(file);
+      if (indexes.length > 0) this.takeOut(drop, indexes);
+    }
   }
 
   private relabel(senderId: string, senderName: string): void {
@@ -236,6 +247,7 @@ export class HostedRoom implements OpenRoom {
     if (code) this.store.erase();
     const isAwaited = this.membership.members().some((member) => !member.online);
     this.lifetime.stop();
+    this.stopWatching();
     this.keeper.stop();
     const goodbyes = this.membership.end(code ? "room-closed" : "connection-lost");
     this.ending = { code, done: this.wrapUp(goodbyes, code !== null, isAwaited) };

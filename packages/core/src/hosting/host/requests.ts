@@ -77,7 +77,7 @@ export function serveRequests(session: Session, room: RequestTargets): void {
 
   main.on(
     wire.ListItems,
-    aboutDrop((drop, lane) => sendItemList(lane, drop.items)),
+    aboutDrop((drop, lane) => sendItemList(lane, drop.listed())),
   );
 
   main.on(

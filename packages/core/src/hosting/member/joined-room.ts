@@ -1,19 +1,23 @@
 import { base64 } from "@scure/base";
 import type { EngineContext } from "../../engine-context";
 import { Failure, type FailureCode } from "../../failure";
+import type { Cancel } from "../../ports/clock";
 import type { TakenDraft } from "../../transfer/drafts";
+import { titleOf } from "../../transfer/item";
 import { hasEnded } from "../../transfer/status";
 import type { TransferRow } from "../../transfer/transfer-record";
 import { ignore } from "../../util/ignore";
 import type { Room, RoomDrop, RoomEvent, RoomItem } from "../api";
 import { Batch } from "../batch";
-import type { Drop } from "../feed";
+import type { Drop, FeedItem } from "../feed";
+import { withoutName } from "../feed-items";
 import type { OpenRoom } from "../open-room";
 import { giveUpAll } from "../records";
 import type { ClientState, RoomClient } from "./client-types";
 import type { JoinedStore } from "./joined-store";
 import { MemberTransfers } from "./member-transfers";
 import { itemViews, ownDropView, savedDropView } from "./member-views";
+import { PrivateItems } from "./private-items";
 import { Saves } from "./saves";
 import { SentDrops } from "./sent-drops";
 
@@ -28,6 +32,8 @@ export class JoinedRoom implements OpenRoom {
   private readonly transfers: MemberTransfers;
   private readonly saves: Saves;
   private readonly sent: SentDrops;
+  private readonly hidden: PrivateItems;
+  private readonly stopWatching: Cancel;
   private readonly news: Batch<string>;
   private status: ClientState["status"] = "connecting";
   private isLeaving = false;
@@ -47,6 +53,11 @@ export class JoinedRoom implements OpenRoom {
     });
     this.saves = new Saves(context, this.transfers);
     this.sent = new SentDrops(context, this.transfers);
+    this.hidden = new PrivateItems(context.platform.database, this.saves, this.sent);
+    this.stopWatching = context.departures.subscribe(() => {
+      this.hidden.forget();
+      for (const dropId of this.drops.keys()) this.news.add(dropId);
+    });
     client.subscribe((event) => {
       if (event.type === "state") this.follow(event.state);
       else this.takeFeed(event.changed, event.removed);
@@ -72,15 +83,17 @@ export class JoinedRoom implements OpenRoom {
 
   async items(dropId: string): Promise<RoomItem[]> {
     const items = await this.client.items(dropId);
-    return itemViews(this.find(dropId), items, this.saves.of(dropId));
+    return itemViews(this.find(dropId), this.shown(dropId, items), this.saves.of(dropId));
   }
 
   async thumbnail(dropId: string, index: number): Promise<string | null> {
+    if (this.hidden.of(dropId).has(index)) return null;
     const jpeg = await this.client.thumbnail(dropId, index);
     return jpeg && base64.encode(jpeg);
   }
 
-  text(dropId: string, index: number): Promise<string> {
+  async text(dropId: string, index: number): Promise<string> {
+    if (this.hidden.of(dropId).has(index)) throw new Failure("not-found");
     return this.client.text(dropId, index);
   }
 
@@ -150,7 +163,14 @@ export class JoinedRoom implements OpenRoom {
     return drop.senderId === this.client.state().selfId;
   }
 
-  private viewOf(drop: Drop): RoomDrop {
+  private shown(dropId: string, items: FeedItem[]): FeedItem[] {
+    const hidden = this.hidden.of(dropId);
+    return items.map((item) => (hidden.has(item.index) ? withoutName(item) : item));
+  }
+
+  private viewOf(posted: Drop): RoomDrop {
+    const preview = this.shown(posted.id, posted.preview);
+    const drop = { ...posted, preview, title: titleOf(preview) };
     return this.isMine(drop)
       ? ownDropView(drop, this.sent.rowOf(drop.id))
       : savedDropView(drop, this.saves.of(drop.id));
@@ -205,6 +225,7 @@ export class JoinedRoom implements OpenRoom {
 
   private async wrapUp(errorCode: FailureCode | null): Promise<void> {
     const { context, store, transfers } = this;
+    this.stopWatching();
     await Promise.all([this.saves.idle(), this.sent.idle()]);
     await transfers.idle();
     this.news.stop();
