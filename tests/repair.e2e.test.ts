@@ -7,6 +7,7 @@ import { createNodePlatform } from "../apps/computer/src/platform/node-platform.
 import { SYSTEMS, scratchFolder, startPhone } from "../apps/mobile/rig/testing/phone.ts";
 import { createEngine } from "../packages/core/src/engine.ts";
 import { createLibrary } from "../packages/core/src/library/library.ts";
+import { inTransaction } from "../packages/core/src/storage/database.ts";
 import { hashTree, makeFile } from "./support/files.ts";
 import { test } from "./support/test.ts";
 
@@ -119,6 +120,17 @@ test("the command names --repair, which keeps the damaged file and every receive
   expect(readFileSync(join(laptop.data, "damaged-1", "dfs.db"))).toEqual(damaged);
   expect(await hashTree(laptop.inbox)).toEqual(received);
   expect(await listedOn(laptop)).toEqual(["Trip/day 1/a.jpg"]);
+});
+
+test("damage that a command meets only while writing is named, and repaired", async ({ lab }) => {
+  const { laptop, file } = await laptopWithFiles(lab);
+  DAMAGE["a page that only Files reads"](file);
+  const platform = await createNodePlatform({ data: laptop.data, bind: "127.0.0.1" });
+  const write = () => platform.database.run("update received_files set name = ''");
+  expect(() => inTransaction(platform.database, write)).toThrow(/^database-damaged/);
+  await platform.close();
+  await repair(laptop);
+  expect(existsSync(join(laptop.data, "damaged-1"))).toBe(true);
 });
 
 test("--repair leaves a sound database alone, and refills a deleted one", async ({ lab }) => {

@@ -1,7 +1,8 @@
-import { and, asc, eq, inArray, or, sql } from "drizzle-orm";
+import { and, asc, eq, inArray, notLike, or, sql } from "drizzle-orm";
 import type { EngineContext } from "../engine-context";
-import { transferItems, transfers } from "../storage/schema";
+import { receivedFiles, transferItems, transfers } from "../storage/schema";
 import { splitExtension } from "../transfer/paths";
+import { itemIndex } from "../util/ids";
 import type { FileRow } from "./catalogue";
 
 type Context = Pick<EngineContext, "platform" | "ledger">;
@@ -43,6 +44,32 @@ export function setHiddenInHistory(context: Context, file: FileRow, hidden: bool
   for (const id of new Set(changed.map(({ transferId }) => transferId))) retitle(context, id, file);
 }
 
+/** Takes private files out of a send that has ended. They reach one through the share sheet. */
+export function hideSentPrivateFiles(context: Context, transferId: string): void {
+  const { database } = context.platform;
+  const stemOf = (name: string) => splitExtension(name)[0];
+  const files = database
+    .select()
+    .from(receivedFiles)
+    .where(eq(receivedFiles.isPrivate, true))
+    .all();
+  if (files.length === 0) return;
+  const byStem = new Map(files.map((file) => [stemOf(file.name), file]));
+  const sizes = new Set(files.map((file) => `${file.sizeBytes}/${file.name}`));
+  const isLoose = and(
+    eq(transferItems.transferId, transferId),
+    eq(transferItems.type, "file"),
+    notLike(transferItems.relativePath, "%/%"),
+  );
+  for (const item of database.select().from(transferItems).where(isLoose).all()) {
+    const file = byStem.get(stemOf(item.relativePath));
+    if (!file || !(item.isCopy || sizes.has(`${item.sizeBytes}/${item.relativePath}`))) continue;
+    const isIt = and(isLoose, eq(transferItems.position, item.position));
+    database.update(transferItems).set({ hidden: true }).where(isIt).run();
+    retitle(context, transferId, file);
+  }
+}
+
 function retitle(
   { platform: { database }, ledger }: Context,
   transferId: string,
@@ -63,9 +90,4 @@ function retitle(
     .set(names)
     .where(and(eq(transfers.id, transferId), eq(transfers.cleared, false)))
     .run();
-}
-
-/** The reverse of `itemId`. */
-function itemIndex(id: string): number {
-  return Number.parseInt(id.slice(-8), 16);
 }

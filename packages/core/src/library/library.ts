@@ -1,10 +1,12 @@
 import pLimit from "p-limit";
 import type { EngineContext } from "../engine-context";
 import { Failure } from "../failure";
+import { hasEnded } from "../transfer/status";
 import { Emitter } from "../util/emitter";
 import { ignore } from "../util/ignore";
 import type { LibraryApi, LibraryEvent } from "./api";
 import { describeFile, listFiles } from "./catalogue";
+import { hideSentPrivateFiles } from "./history-privacy";
 import { relistInbox, relistVault } from "./relist";
 import { Shelf } from "./shelf";
 import { createTools } from "./tools";
@@ -20,6 +22,13 @@ export function createLibrary(context: EngineContext) {
   const inTurn = pLimit(1);
   const change = (work: () => Promise<void>) =>
     inTurn(work).finally(() => events.emit({ type: "files-changed" }));
+
+  context.events.subscribe((event) => {
+    if (event.type !== "transfer" || event.transfer.direction !== "out") return;
+    if (hasEnded(event.transfer.status)) {
+      change(async () => hideSentPrivateFiles(context, event.transfer.id)).catch(ignore);
+    }
+  });
 
   /** Brings the lists in step with the disk. Call it before the API is used. */
   async function start(): Promise<void> {

@@ -192,6 +192,17 @@ test("History forgets a copy that was sent in a folder, or under another extensi
   expect(items.map((item) => item.relativePath)).toEqual(["copies/not secret.heic"]);
 });
 
+test("History forgets a file that was sent while it was private", async () => {
+  const { phone, laptop, hide } = await phoneWithPasscode();
+  await hide("secret");
+  phone.disk.put("/shared/secret.jpg", "s");
+  phone.disk.put("/shared/secret.pdf", "another file");
+  await phone.send(laptop, "/shared/secret.jpg", "/shared/secret.pdf");
+  const { id, title } = await phone.ended();
+  expect(title).toBe("secret.pdf");
+  expect(await phone.api.transfers.items(id)).toMatchObject([{ relativePath: "secret.pdf" }]);
+});
+
 test("an entry whose file was replaced neither deletes, hides nor names the new one", async () => {
   const { api, phone, laptop, list, run } = await phoneWithPasscode({ "a.txt": "first" });
   for (const content of ["second", "third"]) {

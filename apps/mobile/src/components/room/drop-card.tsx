@@ -116,7 +116,7 @@ function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
 
 export function DropMessage({ room, drop, item }: DropProps & { item: FeedItem }) {
   const { value: text, error } = useLoaded(
-    `${drop.id} ${item.index} ${room.status === "reconnecting"}`,
+    `${drop.id} ${item.index} ${item.path} ${room.status === "reconnecting"}`,
     () => api().rooms.text(room.id, drop.id, item.index),
   );
   return (

@@ -6,6 +6,7 @@ import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import { View } from "react-native";
+import { useChanges } from "@/hooks/use-changes";
 import { usePages } from "@/hooks/use-pages";
 import { describeError, describeLoad } from "@/i18n/wording";
 import { api } from "@/stores/app-store";
@@ -21,7 +22,10 @@ import { RoomThumbnail } from "./room-thumbnail";
 
 /** The items of one drop, to save, open or take out one by one. */
 export function DropScreen({ room, drop }: DropProps) {
+  // A file that became private loses its name here.
+  const [fileChanges] = useChanges("files-changed");
   const version = [
+    fileChanges,
     drop.id,
     drop.status,
     drop.saveStatus,

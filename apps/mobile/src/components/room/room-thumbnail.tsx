@@ -18,7 +18,8 @@ interface Props {
 export function RoomThumbnail({ room, drop, item, size }: Props) {
   const isThere = isPicture(item) && item.index < drop.thumbnailsUpTo;
   const { value } = useLoaded(
-    `${drop.id} ${item.index} ${isThere} ${room.status === "open"}`,
+    // The path changes when the file is taken out or made private.
+    `${drop.id} ${item.index} ${item.path} ${isThere} ${room.status === "open"}`,
     async () => (isThere ? api().rooms.thumbnail(room.id, drop.id, item.index) : null),
   );
   return <Thumbnail uri={value} icon={itemIcon(item)} size={size} />;
