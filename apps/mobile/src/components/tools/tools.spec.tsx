@@ -5,6 +5,8 @@ import * as Burnt from "burnt";
 import { useCameraPermissions } from "expo-camera";
 import { getDocumentAsync } from "expo-document-picker";
 import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { requestPermissionsAsync } from "expo-media-library";
 import { printToFileAsync } from "expo-print";
 import { Linking, TurboModuleRegistry } from "react-native";
 import { Video } from "react-native-compressor";
@@ -91,7 +93,7 @@ async function choose(files) {
     assets: Object.keys(files).map((name) => ({ name, uri: `/picked/${name}` })),
   });
   await tap("Choose files");
-  await screen.findByText(/^\d items? ·/);
+  await screen.findByText(/^\d items? ·/, { includeHiddenElements: true });
 }
 
 test("check 10: three files in Convert ask for Pro, and a purchase runs them and ends the ads", async () => {
@@ -123,6 +125,20 @@ test("check 10: three files in Convert ask for Pro, and a purchase runs them and
   await tap("Back");
   await screen.findByText("Kitchen laptop");
   expect(screen.queryByText("Get Pro", { includeHiddenElements: true })).toBeNull();
+});
+
+test("one live photo is no batch", async () => {
+  put("/picked/a.heic", sample("tagged.heic"));
+  put("/picked/a.mov", sample("tagged.mov"));
+  requestPermissionsAsync.mockResolvedValue({ granted: true, accessPrivileges: "all" });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "/picked/a.heic", pairedVideoAsset: { uri: "/picked/a.mov" } }],
+  });
+  await openApp("/tools/strip");
+  await tap("Choose photos");
+  await screen.findByText(/^1 item ·/);
+  await tap("Strip metadata");
+  await screen.findByText("2 files saved to Files");
 });
 
 test("a slow purchase takes no second tap, and a refused one changes nothing", async () => {

@@ -40,6 +40,8 @@ export function useTool(tool: ToolName) {
       chosen.itemCount += itemCount;
       chosen.totalBytes += totalBytes;
     }
+    // A live photo is one input, though it is two files.
+    chosen.itemCount -= picks.filter((pick) => pick.clip).length;
     setInputs(chosen);
     setResult(null);
     // An archive may still need its password typed.
