@@ -23,6 +23,8 @@ export const handset = {
   /** Android on Wi-Fi without internet: only connections routed through Wi-Fi arrive. */
   prefersCellular: false,
   routedThrough: null as string | null,
+  /** What iOS would delete to make room, and does not count as free. */
+  purgeableBytes: 0,
   appState: "active",
   localNetworkAllowed: true,
   /** What the user answers when asked for a permission. */

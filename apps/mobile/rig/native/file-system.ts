@@ -1,6 +1,7 @@
 // expo-file-system's native classes, over real files. They follow links and set no dates.
 import * as fs from "node:fs";
 import { join } from "node:path";
+import { setImmediate } from "node:timers/promises";
 import { handset } from "../handset";
 import { contentUriOf, locate, type Place } from "./documents";
 import { FileHandle } from "./file-handle";
@@ -103,19 +104,41 @@ class FileSystemDirectory extends Entry {
   }
 
   listAsRecords() {
-    const { path, provider } = this.place;
-    return vaguely(() => fs.readdirSync(path, { withFileTypes: true })).map((entry) => {
-      const child = join(path, entry.name);
-      const isDirectory = entry.isDirectory();
-      const uri = provider ? contentUriOf(child, provider) : uriOf(child);
-      return { isDirectory, uri: isDirectory ? `${uri}/` : uri };
-    });
-  }
-
-  info() {
-    return { files: fs.readdirSync(this.place.path, { withFileTypes: true }).map((it) => it.name) };
+    return vaguely(() => fs.readdirSync(this.place.path, { withFileTypes: true }));
   }
 }
+
+function entryOf(folder: Place, name: string) {
+  const path = join(folder.path, name);
+  const info = fs.lstatSync(path, { throwIfNoEntry: false });
+  const kind = info?.isDirectory() ? "folder" : info?.isFile() ? "file" : "other";
+  const uri = folder.provider ? contentUriOf(path, folder.provider) : uriOf(path);
+  return {
+    name,
+    uri: kind === "folder" && !android ? `${uri}/` : uri,
+    kind,
+    size: info?.size ?? 0,
+    modifiedAt: folder.provider === "piped" ? 0 : Math.floor(info?.mtimeMs ?? 0),
+  };
+}
+
+/** The app's own module. */
+export const folders = {
+  async listAsync(uri: string) {
+    const folder = locate(uri);
+    const entries = [];
+    for (const name of vaguely(() => fs.readdirSync(folder.path))) {
+      // The real one works on another thread.
+      if (entries.length % 256 === 0) await setImmediate();
+      entries.push(entryOf(folder, name));
+    }
+    return entries;
+  },
+  async freeBytesAsync() {
+    if (android) throw new Error("freeBytesAsync is not a function");
+    return fileSystem.availableDiskSpace + handset.purgeableBytes;
+  },
+};
 
 export const fileSystem = {
   FileSystemFile,

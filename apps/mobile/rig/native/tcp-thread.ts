@@ -66,9 +66,12 @@ function dial(id: number, host: string, port: number, { connectTimeout, isLost }
     socket.once("error", fail).once("connect", () => {
       clearTimeout(timer);
       socket.off("error", fail);
-      emit("connect", { id, connection: endsOf(socket) });
+      const connection = endsOf(socket);
+      const report = () => done(emit("connect", { id, connection }));
       watch(id, socket);
-      done();
+      // Android's reading thread starts first, and may get ahead of this event.
+      if (android) setTimeout(report, 1);
+      else report();
     });
   });
 }

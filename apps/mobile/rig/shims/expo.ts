@@ -1,10 +1,11 @@
 import { imageManipulator } from "../native/codecs";
-import { fileSystem } from "../native/file-system";
+import { fileSystem, folders } from "../native/file-system";
 import { sqlite } from "../native/sqlite";
 import { device, expoNetwork, keepAwake, localNetwork, secureStore } from "../native/system";
 
 const MODULES: Record<string, object> = {
   FileSystem: fileSystem,
+  Folders: folders,
   ExpoSQLite: sqlite,
   ExpoSecureStore: secureStore,
   ExpoNetwork: expoNetwork,

@@ -1,4 +1,11 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { dirname, join } from "node:path";
 import { expect, it } from "vitest";
 import { SYSTEMS, scratchFolder, startPlatform } from "../../../rig/testing/phone";
@@ -28,6 +35,26 @@ it.each(["storage", "numbered"])("walks a folder picked from a %s provider", asy
   expect(inner).toMatchObject({ name: "ñ #2", kind: "folder" });
   expect(await textOf(files, file.uri)).toBe("first");
   expect(await files.list(inner.uri)).toMatchObject([{ name: "inner.txt", size: 6 }]);
+});
+
+it.each(SYSTEMS)("tells the links in a folder from what they point to, on %s", async (os) => {
+  const { files } = await startPlatform({ os });
+  const [folder, elsewhere] = [scratchFolder(), scratchFolder()];
+  symlinkSync(put(join(elsewhere, "secret.txt"), "secret"), join(folder, "to a file"));
+  symlinkSync(elsewhere, join(folder, "to a folder"));
+  expect((await files.list(folder)).map(({ kind }) => kind)).toEqual(["other", "other"]);
+});
+
+it("gives a listed file without a date the same one as its reader does", async () => {
+  const { files, contentUriOf } = await startPlatform();
+  const folder = dirname(put(join(scratchFolder(), "mail.txt"), "attachment"));
+  const [{ uri, modifiedAt }] = await files.list(contentUriOf(folder, "piped"));
+  expect(await files.stat(uri)).toMatchObject({ modifiedAt });
+});
+
+it("counts the space that iOS would purge as free", async () => {
+  const { files, folders } = await startPlatform({ os: "ios", purgeableBytes: 2 ** 50 });
+  expect(await files.freeBytes(folders.inbox)).toBeGreaterThan(2 ** 50);
 });
 
 it("reads a provider's pipe through a copy, and removes the copy", async () => {

@@ -5,7 +5,7 @@ import { toUtf8 } from "@dfs/core/util/bytes";
 import { Platform } from "react-native";
 import { describe, listFolder, reading } from "./file-info";
 import { openReader } from "./file-reader";
-import { BLOCKING_BYTES, fileSystem } from "./native-files";
+import { BLOCKING_BYTES, fileSystem, nativeFolders } from "./native-files";
 import { inSlice } from "./time-slice";
 import {
   APP_FOLDERS,
@@ -86,7 +86,11 @@ export const files: Files = {
       const folder = folderAt(uri);
       if (folder.exists && folder.listAsRecords().length === 0) folder.delete();
     }),
-  freeBytes: async () => fileSystem.availableDiskSpace,
+  freeBytes: async () =>
+    Math.max(
+      fileSystem.availableDiskSpace,
+      Platform.OS === "ios" ? await nativeFolders.freeBytesAsync() : 0,
+    ),
   nameRules: async () => ({ style: "posix", maxBytes: NAME_BYTES }),
   stagingRoot: () => `${APP_FOLDERS.private}/staging`,
 };

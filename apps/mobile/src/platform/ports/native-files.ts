@@ -1,3 +1,4 @@
+import type { FolderEntry } from "@dfs/core/ports/files";
 import { requireNativeModule } from "expo";
 import type { FileHandle } from "expo-file-system";
 
@@ -17,13 +18,11 @@ export interface NativeFile {
   moveSync(to: NativeFile): void;
 }
 
-export interface NativeFolder {
+interface NativeFolder {
   readonly exists: boolean;
   create(options?: { intermediates: boolean; idempotent: boolean }): void;
   delete(): void;
-  listAsRecords(): { isDirectory: boolean; uri: string }[];
-  /** Adds up the whole tree below, on this thread. */
-  info(): { files?: string[] };
+  listAsRecords(): unknown[];
 }
 
 /**
@@ -37,3 +36,14 @@ export const fileSystem = requireNativeModule<{
   cacheDirectory: string;
   availableDiskSpace: number;
 }>("FileSystem");
+
+/**
+ * Ours, in modules/folders. expo-file-system lists on the JavaScript thread, asks a provider about
+ * each entry in turn, cannot tell a link, and takes a provider's error for an empty folder.
+ */
+export const nativeFolders = requireNativeModule<{
+  /** `modifiedAt` is 0 where a provider has no date. */
+  listAsync(uri: string): Promise<FolderEntry[]>;
+  /** iOS only. Counts what the system would purge to make room. */
+  freeBytesAsync(): Promise<number>;
+}>("Folders");

@@ -42,6 +42,17 @@ it.each(SYSTEMS)("keeps ids apart past a thousand connections, on %s", async (os
   expect([...(await ask(kept, 7))]).toEqual([7]);
 });
 
+it("keeps what a peer says before Android has reported the connection", async () => {
+  const { sockets } = await startPlatform();
+  const address = await serve((socket) => socket.end("busy"));
+  for (let count = 0; count < 30; count++) {
+    const socket = await sockets.connect(address, 10_000);
+    const heard = [];
+    await new Promise((onClose) => socket.read({ onData: (bytes) => heard.push(bytes), onClose }));
+    expect(String(Buffer.concat(heard))).toBe("busy");
+  }
+});
+
 it("closes a listener that iOS has taken away, and listens on its port again", async () => {
   const { sockets, reclaimSockets } = await startPlatform({ os: "ios" });
   const lost = await sockets.listen(0, () => {});

@@ -16,8 +16,15 @@ function dial({ host, port }: Address, connectTimeout: number): Promise<Socket> 
       tcpHandlers.delete(id);
       reject(new Failure("unreachable", `${host}:${port}`));
     };
+    const adopt = (remoteHost: string) => {
+      resolve(adoptSocket(id, remoteHost));
+      return tcpHandlers.get(id);
+    };
     tcpHandlers.set(id, {
-      connect: ({ connection }) => resolve(adoptSocket(id, connection.remoteAddress)),
+      connect: ({ connection }) => adopt(connection.remoteAddress),
+      // Android starts reading before it reports the connection.
+      data: (event) => adopt(host)?.data?.(event),
+      end: (event) => adopt(host)?.end?.(event),
       error: fail,
       close: fail,
     });
