@@ -55,7 +55,7 @@ const config: ExpoConfig = {
     ["expo-router", { asyncRoutes: false }],
     "expo-localization",
     "react-native-quick-crypto",
-    "./plugins/with-gradle-memory",
+    "./plugins/with-gradle-settings",
     "./plugins/with-notification-icon",
     "./plugins/with-photo-permission",
     "./plugins/with-no-device-transfer",

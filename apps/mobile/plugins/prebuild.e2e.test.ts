@@ -96,6 +96,12 @@ describe("the Android project", () => {
     expect(read("android/app/src/main/res/drawable/notification_icon.xml")).toContain("<vector");
   });
 
+  it("leaves the libraries' classes whole in a release build", () => {
+    expect(read("android/gradle.properties").match(/enableMinifyInReleaseBuilds=.*/g)).toEqual([
+      "enableMinifyInReleaseBuilds=false",
+    ]);
+  });
+
   it("allows no backup and no copy to a new phone", async () => {
     expect((await ownManifest()).application[0].$).toMatchObject({
       "android:allowBackup": "false",
@@ -156,6 +162,8 @@ describe("the iOS project", () => {
   });
 });
 
-it.each(["android", "apple"])("links the app's own native module on %s", (platform) => {
-  expect(JSON.stringify(linked("resolve", platform))).toContain("LocalNetworkModule");
+it.each(["android", "apple"])("links the app's own native modules on %s", (platform) => {
+  const modules = JSON.stringify(linked("resolve", platform));
+  expect(modules).toContain("LocalNetworkModule");
+  expect(modules).toContain("FoldersModule");
 });
