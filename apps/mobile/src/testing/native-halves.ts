@@ -42,3 +42,11 @@ jest.mock("expo-media-library", () => ({
 }));
 jest.mock("react-native-pdf", () => "Pdf");
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }));
+
+// The app's own native module, which only the adapters call.
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const requireNativeModule = (name: string) =>
+    name === "Folders" ? {} : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});
