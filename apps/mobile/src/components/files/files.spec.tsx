@@ -39,3 +39,14 @@ test("a PDF is previewed from its local file", async () => {
     trustAllCerts: false,
   });
 });
+
+test("a PDF's name survives being decoded twice, as on iOS", async () => {
+  await scene.app.api.tools.keep({ uri: "/report.pdf", name: "50% off.pdf" });
+  await openApp("/files");
+  await tap(/50% off\.pdf/);
+  await screen.findByRole("button", { name: "Share" });
+  const [pdf] = screen.container.queryAll(({ type }) => type === "Pdf");
+  expect(decodeURIComponent(decodeURIComponent(pdf.props.source.uri))).toBe(
+    "file:///inbox/50% off.pdf",
+  );
+});

@@ -47,7 +47,8 @@ test("check 9: a file moved to Private needs the passcode again after the backgr
   await openApp("/files");
   await tap(/diary\.txt/);
   await tap("Share");
-  expect(shareAsync).toHaveBeenCalledWith("file:///inbox/diary.txt", { mimeType: "text/plain" });
+  // With a type, iOS would leave a link to the file in the cache.
+  expect(shareAsync).toHaveBeenCalledWith("file:///inbox/diary.txt", {});
   await tap("More actions");
   await tap("Move to Private");
   await type("New passcode", PASSCODE);
