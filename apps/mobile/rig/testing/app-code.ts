@@ -6,6 +6,7 @@ export { closeDatabase } from "../../src/platform/ports/database";
 export { mediaTools, thumbnail } from "../../src/platform/ports/media-tools";
 export { createPhonePlatform } from "../../src/platform/ports/phone-platform";
 export { resolvePath, resolveUri } from "../../src/platform/ports/uris";
+export { keepPickedCopy } from "../../src/platform/ports/working-copies";
 export { deviceEvents, handset } from "../handset";
 export { contentUriOf } from "../native/documents";
 export { foregroundService } from "../native/notifications";

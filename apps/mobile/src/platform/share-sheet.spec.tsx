@@ -48,11 +48,17 @@ test("300 photos that start the app on iOS lead to the choice of a target", asyn
   expect(picks()[299]).toEqual({ uri: "/group/299", name: "IMG_299.heic", temporary: true });
 });
 
+test("a link that only looks like the extension's never reaches native code", async () => {
+  ShareIntentModule.getShareIntent.mockClear();
+  useLinkingURL.mockReturnValue("dfs://dataUrl=dfsShareKey");
+  await openApp();
+  expect(ShareIntentModule.getShareIntent).not.toHaveBeenCalled();
+});
+
 test("Android's namesakes are read from their own uris, and never deleted", async () => {
   await openApp();
   const file = (id) => ({
     contentUri: `content://media/${id}`,
-    filePath: "/storage/a.pdf",
     fileName: "a.pdf",
   });
   share({ files: [file(1), file(2), "(type, file)"] });

@@ -1,19 +1,20 @@
 import type { FilePick, Pick } from "@dfs/core/api/drafts";
 import { Failure } from "@dfs/core/failure";
-import { Paths } from "expo-file-system";
 import { useLinkingURL } from "expo-linking";
 import { getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 import * as v from "valibot";
-import { removeIfThere, resolvePath } from "./ports/uris";
+import { removeIfThere } from "./ports/uris";
+
+/** Any page can open a `dfs://` link, and iOS's half crashes on one that names no kind of share. */
+const FROM_EXTENSION = /^dfs:\/\/dataUrl=[^#]+#(media|file|weburl|text)$/;
 
 const text = v.nullish(v.string());
 const SharedFile = v.object({
   fileName: text,
   path: text,
   contentUri: text,
-  filePath: text,
   thumbnail: text,
 });
 /** As the native halves send it. Android puts a stray pair into a list of one file. */
@@ -26,7 +27,7 @@ const Shared = v.object({
 function picksIn(value: unknown): Pick[] {
   const shared = v.parse(Shared, typeof value === "string" ? JSON.parse(value) : value);
   const texts = [shared.text, ...shared.weburls.map(({ url }) => url)];
-  shared.files.forEach(removeByproducts);
+  for (const { thumbnail } of shared.files) if (thumbnail) removeIfThere(thumbnail);
   return [
     ...texts.flatMap((words) => (words ? [{ text: words }] : [])),
     ...shared.files.flatMap(pickOf),
@@ -34,22 +35,15 @@ function picksIn(value: unknown): Pick[] {
 }
 
 function pickOf({ fileName, path, contentUri }: v.InferOutput<typeof SharedFile>): FilePick[] {
-  // On Android the library's `filePath` is a guess, or a copy that a namesake has overwritten.
   const uri = contentUri ?? path;
   if (!uri) return [];
   // iOS hands over a copy in the app's group container.
   return [{ uri, name: fileName ?? uri.slice(uri.lastIndexOf("/") + 1), temporary: !contentUri }];
 }
 
-function removeByproducts({ filePath, thumbnail }: v.InferOutput<typeof SharedFile>): void {
-  if (thumbnail) removeIfThere(thumbnail);
-  const folder = filePath?.slice(0, filePath.lastIndexOf("/") + 1);
-  if (filePath && folder === resolvePath(Paths.cache.uri)) removeIfThere(filePath);
-}
-
 /**
  * Reports what other apps share with this one, including the share that started it. The library's
- * own hook is not used: it keeps only the first link, and prefers Android's unreliable paths.
+ * own hook is not used: it keeps only the first link.
  */
 export function useShareSheet(
   onShared: (picks: Pick[]) => void,
@@ -80,7 +74,7 @@ export function useShareSheet(
 
   useEffect(() => {
     // Android keeps only the share that started the app for this call, and sends later ones itself.
-    const waiting = Platform.OS === "android" ? "" : url?.includes("dataUrl=") ? url : null;
+    const waiting = Platform.OS === "android" ? "" : url && FROM_EXTENSION.test(url) ? url : null;
     if (waiting !== null) Promise.resolve(ShareIntentModule?.getShareIntent(waiting)).catch(fail);
   }, [url]);
 }

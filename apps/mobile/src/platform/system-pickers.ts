@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
+import { keepPickedCopy } from "./ports/working-copies";
 
 /** Every option that could re-encode is set not to. Android still removes the location. */
 export async function pickWithSystemPhotoPicker(): Promise<FilePick[]> {
@@ -30,7 +31,7 @@ function copyOf({ uri, fileName }: ImagePicker.ImagePickerAsset) {
 export async function pickDocuments(): Promise<FilePick[]> {
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
   return (assets ?? []).map(({ uri, name, lastModified }) => ({
-    uri,
+    uri: keepPickedCopy(uri),
     name,
     modifiedAt: lastModified,
     // iOS hands over a copy whatever it is asked; Android hands over the document itself.

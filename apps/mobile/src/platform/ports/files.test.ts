@@ -3,6 +3,7 @@ import {
   mkdirSync,
   readdirSync,
   renameSync,
+  rmSync,
   symlinkSync,
   writeFileSync,
 } from "node:fs";
@@ -92,6 +93,22 @@ it("finds received files and a picker's copies after iOS has moved the app", asy
   expect(await textOf(files, received)).toBe("received");
   expect(await textOf(files, picked)).toBe("picked");
   expect(await textOf(files, `file://${otherApp}`)).toBe("not ours");
+});
+
+it("keeps documents picked on iOS, namesakes too, after the system empties its inbox", async () => {
+  const { files, handset, keepPickedCopy } = await startPlatform({ os: "ios" });
+  const inbox = join(
+    handset.home,
+    "Containers/Data/Application",
+    handset.container,
+    "tmp/app-Inbox",
+  );
+  const pick = (content) =>
+    keepPickedCopy(encodeURI(`file://${put(join(inbox, "a b.mov"), content)}`));
+  const [first, second] = [pick("first"), pick("second")];
+  rmSync(inbox, { recursive: true });
+  expect([await textOf(files, first), await textOf(files, second)]).toEqual(["first", "second"]);
+  expect(first).toMatch(/\.mov$/);
 });
 
 it("keeps all but received files out of the folder that iOS's Files app shows", async () => {

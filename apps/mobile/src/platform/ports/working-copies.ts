@@ -2,6 +2,7 @@ import { Failure } from "@dfs/core/failure";
 import { APP_FOLDERS, createFolders, fileAt, removeIfThere } from "./uris";
 
 const FOLDER = `${APP_FOLDERS.cache}/copies`;
+const PICKED = `${APP_FOLDERS.cache}/picked`;
 let copies = 0;
 
 /** For a `content://` file that a library cannot read in place. The caller removes the copy. */
@@ -18,6 +19,19 @@ export async function copyToCache(uri: string): Promise<string> {
     removeIfThere(copy);
     throw error;
   }
+}
+
+/**
+ * iOS empties the document picker's inbox when it likes, even while the app runs, and a later pick
+ * of the same name replaces an earlier one. Moving a copy out costs nothing. Other uris pass.
+ */
+export function keepPickedCopy(uri: string): string {
+  if (!/^file:.*\/tmp\/[^/]+-Inbox\//.test(uri)) return uri;
+  // The video codec goes by the extension.
+  const kept = `${PICKED}/${Date.now()}-${copies++}${/\.\w+$/.exec(uri)?.[0] ?? ""}`;
+  createFolders(PICKED);
+  fileAt(uri).moveSync(fileAt(kept));
+  return kept;
 }
 
 /** Removes what a killed run left behind. */
