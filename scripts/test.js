@@ -7,9 +7,13 @@ import { exportWindow } from "./window-export.js";
 const packages = ["packages", "apps"].flatMap((parent) =>
   readdirSync(join(ROOT, parent)).map((name) => `${parent}/${name}`),
 );
-const typed = [...packages, "packages/core/src/testing", "apps/mobile/rig", "tests"].filter(
-  (folder) => existsSync(join(ROOT, folder, "tsconfig.json")),
-);
+const typed = [
+  ...packages,
+  "packages/core/src/testing",
+  "apps/mobile/rig",
+  "apps/mobile/rig/testing",
+  "tests",
+].filter((folder) => existsSync(join(ROOT, folder, "tsconfig.json")));
 const vitest = (/** @type {string} */ project) => run(["vitest", "run", "--project", project]);
 
 /** @type {Record<string, () => number>} */

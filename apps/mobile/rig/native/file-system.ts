@@ -52,17 +52,28 @@ class FileSystemFile extends Entry {
     return look(this.place.path)?.isFile() ?? false;
   }
 
+  /** iOS fails for a missing file, and describes a link rather than its target. */
+  private get attributes() {
+    return android ? look(this.place.path) : vaguely(() => fs.lstatSync(this.place.path));
+  }
+
   get size() {
-    return look(this.place.path)?.size ?? 0;
+    return this.attributes?.size ?? 0;
   }
 
   get modificationTime() {
-    const info = this.place.provider === "piped" ? undefined : look(this.place.path);
+    const info = this.place.provider === "piped" ? undefined : this.attributes;
     return info ? Math.floor(info.mtimeMs) : null;
   }
 
   create() {
-    vaguely(() => fs.writeFileSync(this.place.path, "", { flag: "wx" }));
+    if (this.exists) throw new Error("it already exists");
+    try {
+      vaguely(() => fs.writeFileSync(this.place.path, ""));
+    } catch (error) {
+      // iOS drops the result of its call.
+      if (android) throw error;
+    }
   }
 
   open(mode: string) {

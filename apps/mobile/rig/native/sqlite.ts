@@ -1,6 +1,7 @@
 import { mkdirSync } from "node:fs";
 import { createRequire } from "node:module";
 import { dirname } from "node:path";
+import { handset } from "../handset";
 import { ownBuffer } from "./array-buffers";
 
 type Row = unknown[];
@@ -53,6 +54,10 @@ class NativeDatabase {
   }
 }
 
+/** iOS binds a text as a C string, and every number as a double, which Node does too. */
+const asBound = (value: unknown) =>
+  handset.os === "ios" && typeof value === "string" ? value.split("\0", 1)[0] : value;
+
 const toNative = (row: Row) => row.map((it) => (it instanceof Uint8Array ? ownBuffer(it) : it));
 
 class NativeStatement {
@@ -62,7 +67,7 @@ class NativeStatement {
 
   runSync(_database: NativeDatabase, plain: object, blobs: object) {
     if (!this.statement) throw new Error("Access to closed resource");
-    const values = Object.assign([], plain, blobs);
+    const values = Object.assign([], plain, blobs).map(asBound);
     if (this.columnNames.length === 0) {
       const { changes, lastInsertRowid } = this.statement.run(...values);
       return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
