@@ -10,7 +10,9 @@ export default defineConfig({
           name: "unit",
           include: ["{apps,packages}/**/*.test.ts"],
           exclude: [...exclude, "**/*.e2e.test.ts"],
+          // The caps under which every limit and every refusal is tested.
           testTimeout: 60_000,
+          execArgv: ["--max-old-space-size=512"],
         },
       },
       {

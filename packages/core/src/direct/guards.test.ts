@@ -174,6 +174,18 @@ test.each([
   expect(receiver.disk.below("")).toEqual([]);
 });
 
+test("an offer of 200,000 items reaches the user", async () => {
+  const { sender, receiver, clock } = await twoDevices();
+  receiver.answer = ({ kind }) => kind === "code" || undefined;
+  const page = (start) =>
+    Array.from({ length: 1000 }, (_, at) => ["file", `Archive/${start}/IMG_${at}.jpg`, 1, 0]);
+  const caller = await clock.run(call(sender, receiver));
+  await clock.run(caller.offer(page(0), 200_000));
+  for (let start = 1; start < 200; start++) caller.say("items", { rows: page(start) });
+  await clock.until(() => receiver.questions.length > 0);
+  expect(receiver.questions).toMatchObject([{ itemCount: 200_000, totalBytes: 200_000 }]);
+});
+
 const first = { index: 0, at: 0, size: 1, modifiedAt: 0 };
 const BYTE = Uint8Array.of(1);
 

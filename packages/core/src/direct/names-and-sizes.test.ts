@@ -101,6 +101,18 @@ test("the sender is told of links and unreadable folders that are left out", asy
   });
 });
 
+test("the private folder does not go along with a folder above it", async () => {
+  const { sender, clock } = await twoDevices();
+  sender.engine.context.platform.folders.vault = "/home/data/vault";
+  for (const path of ["/home/data/vault/secret", "/home/fine"]) sender.disk.put(path, "x");
+  const inspect = (uri) => clock.run(sender.api.drafts.inspect({ uri, name: "home" }));
+  expect(await inspect("/home")).toMatchObject({
+    totalBytes: 1,
+    skipped: [{ path: "home/data/vault" }],
+  });
+  await expect(inspect("/home/data/vault")).rejects.toThrow("locked");
+});
+
 test("a pick arrives under its display name and date, not its uri's", async () => {
   const scene = await twoDevices();
   const pick = { uri: "/document/1234", name: "a.pdf", modifiedAt: Date.UTC(2020, 1, 1) };

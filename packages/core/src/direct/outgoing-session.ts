@@ -31,6 +31,7 @@ export class OutgoingSession extends Session {
   private closing: Promise<void> | undefined;
   /** Whether the receiver may know of this transfer. */
   private hasReached: boolean;
+  private needsUpdate = false;
 
   constructor(
     nearby: Neighbourhood,
@@ -61,9 +62,9 @@ export class OutgoingSession extends Session {
     this.nearby.dialer.call(this.row.peerId, "transfer").then(
       (channel) => (this.channel || this.isClosed ? channel.close() : this.attach(channel)),
       (failure: Failure) => {
-        if (this.channel || (this.hasReached && failure.code === "unreachable")) return;
-        this.hasReached = false;
-        this.end("failed", failure);
+        // Nothing proves a reply of another version, so it cannot end a transfer under way.
+        this.needsUpdate = failure.code === "update-needed";
+        if (!this.channel && !this.hasReached) this.end("failed", failure);
       },
     );
   }
@@ -110,7 +111,7 @@ export class OutgoingSession extends Session {
 
   protected giveUp(): void {
     this.hasReached = false;
-    this.end("failed", new Failure("connection-lost"));
+    this.end("failed", new Failure(this.needsUpdate ? "update-needed" : "connection-lost"));
   }
 
   private keepTrying(): void {

@@ -8,6 +8,8 @@ import { hasEnded } from "../transfer/status";
 const RUNS = Number(process.env.DFS_SEEDS ?? 1000);
 const FIRST_SEED = Number(process.env.DFS_FIRST_SEED ?? 1);
 const STAGING = `${INBOX}/.dfs-staging`;
+/** A bit flipped in the version of a first call reads as `update-needed`. */
+const EXPLAINED = ["no-space", "items-failed", "code-interrupted", "unreachable", "update-needed"];
 const NAMES = ["a.jpg", "A.jpg", "a.mov", "b", "sub/a.jpg", "sub/deep/c.txt"];
 
 const sizes = fc.oneof(
@@ -176,9 +178,7 @@ class Run {
       for (const device of this.devices) {
         for (const { id, canRetry, direction, errorCode } of device.transfers) {
           if (!canRetry) continue;
-          expect(["no-space", "items-failed", "code-interrupted", "unreachable"]).toContain(
-            errorCode,
-          );
+          expect(EXPLAINED).toContain(errorCode);
           const isTurn = direction === (round === 0 && this.scenario.seed % 2 ? "in" : "out");
           if (isTurn) await this.clock.run(device.api.transfers.retry(id));
         }

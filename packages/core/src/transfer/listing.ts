@@ -18,10 +18,10 @@ export interface Listing {
 
 /** Lists what a selection holds, without reading any file. */
 export async function listPicks(
-  platform: { files: ListedFiles; clock: Clock },
+  platform: { files: ListedFiles; clock: Clock; folders?: { vault: string } },
   picks: readonly Pick[],
 ): Promise<Listing> {
-  const lister = new Lister(platform.files, platform.clock);
+  const lister = new Lister(platform.files, platform.clock, platform.folders?.vault);
   for (const pick of picks) {
     if ("text" in pick) lister.addText(pick.text);
     else await lister.addPick(pick);
@@ -38,6 +38,8 @@ class Lister {
   constructor(
     private readonly files: ListedFiles,
     private readonly clock: Clock,
+    /** Private files never go along with a folder above them. */
+    private readonly vault: string | undefined,
   ) {}
 
   addText(text: string): void {
@@ -50,6 +52,7 @@ class Lister {
   async addPick(pick: FilePick, isClip = false): Promise<void> {
     const info = await this.files.stat(pick.uri);
     if (!info) throw new Failure("source-missing", pick.name);
+    if (pick.uri === this.vault) throw new Failure("locked");
     if (info.kind === "other") throw new Failure("source-unreadable", pick.name);
     const name = offeredName(pick.name);
     if (isPathTooLong(name)) throw new Failure("path-too-long", name.slice(0, 80));
@@ -78,6 +81,7 @@ class Lister {
       const inner = `${path}/${offeredName(entry.name)}`;
       const skip = (reason: Skipped["reason"]) => void this.skipped.push({ path: inner, reason });
       if (entry.kind === "other") skip("link-or-special");
+      else if (entry.uri === this.vault) skip("unreadable");
       else if (isPathTooLong(inner)) skip("path-too-long");
       else if (entry.kind === "file") this.add(itemOf(inner, entry));
       else {
