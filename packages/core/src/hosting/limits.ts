@@ -8,7 +8,7 @@ export const USUAL_ROOM_PORT = 47801;
 export const ROOM_LIMITS = {
   members: 200,
   drops: 20_000,
-  /** In all drops together. */
+  /** In all drops together, withdrawn ones included. */
   items: LIMITS.itemsPerOffer,
   /** Separate stretches of items in one request. */
   runs: 10_000,
@@ -23,6 +23,8 @@ export const ROOM_LIMITS = {
   dormantMs: 24 * 60 * 60_000,
   /** An upload whose sender is gone for this long is marked as abandoned. */
   abandonMs: 30_000,
+  /** To send the list of a new drop. */
+  listMs: 5 * 60_000,
   /** Silence for this long means a dead link. A crowded Wi-Fi can stall one for seconds. */
   patienceMs: 15_000,
   /** Sockets of every kind, of which a browser holds up to four. */

@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import type { Room } from "@dfs/core/hosting/api";
 import type { RoomMode } from "@dfs/core/hosting/feed";
 import type { Rooms } from "@dfs/core/hosting/rooms";
@@ -7,6 +8,9 @@ import { listenForHostKeys } from "../rooms/host-keys";
 import { narrate } from "../rooms/narrate";
 import { type DropOptions, dropPicks, whenRoom, withRooms } from "../rooms/with-rooms";
 import { type Shell, unlessInterrupted } from "../shell";
+
+/** A member whose goodbye was stuck behind data calls again at once, and hears it then. */
+const LAST_CALL_MS = 2000;
 
 /** `dfs room host` and `dfs share`. */
 export async function hostRoom(
@@ -40,7 +44,9 @@ export async function hostRoom(
 
     if (hasExpired) output.note("Nobody has used the code for a while, so it has expired.");
     else await warnIfBusy(shell, rooms);
+    const wasBusy = busyIn((await rooms.api.list())[0]).length > 0;
     await rooms.api.close(room.id);
+    if (wasBusy) await setTimeout(LAST_CALL_MS);
     output.event("room", { status: "ended" });
     return EXIT.completed;
   });

@@ -33,21 +33,34 @@ export async function joinRoom(
     output.note(`In the room of ${room.hostName}. Everything is saved in ${inbox}.`, "success");
 
     const unsaved = new Map<string, string>();
+    const unsent = new Map<string, string>();
     rooms.subscribe((event) => {
       if (event.type !== "room-feed") return;
       for (const drop of event.changed) {
         if (drop.mine || drop.saveStatus === "saved") unsaved.delete(drop.id);
         else unsaved.set(drop.id, `${describeItems(drop)} from ${drop.senderName}`);
+        if (drop.mine && drop.status !== "ready") unsent.set(drop.id, describeItems(drop));
+        else unsent.delete(drop.id);
       }
-      for (const dropId of event.removed) unsaved.delete(dropId);
+      for (const dropId of event.removed) {
+        unsaved.delete(dropId);
+        unsent.delete(dropId);
+      }
     });
     await narrate(output, rooms, room);
     // Running the command again is how saves that failed, as on a full disk, are retried.
-    const work = [rooms.api.saveAll(room.id), dropPicks(shell, scene, room.id, picks, options)];
+    let isOffered = picks.length === 0;
+    const dropping = dropPicks(shell, scene, room.id, picks, options).then(() => {
+      isOffered = true;
+    });
+    const work = [rooms.api.saveAll(room.id), dropping];
     for (const part of work) part.catch((error) => isNews(error) && reportError(output, error));
 
     const { errorCode } = await unlessInterrupted(shell, over);
-    output.event("room", { status: "ended", error: errorCode, unsaved: unsaved.size });
+    const notSent = [...unsent.values(), ...(isOffered ? [] : ["What this command was to share"])];
+    const counts = { unsaved: unsaved.size, unsent: notSent.length };
+    output.event("room", { status: "ended", error: errorCode, ...counts });
+    output.list("Not sent in full:", notSent, "warning");
     output.list("Not saved in full:", [...unsaved.values()], "warning");
     if (errorCode !== "room-closed") throw new Failure(errorCode ?? "connection-lost");
     output.note("The host closed the room.");

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import type { DeviceLabel } from "../../api/devices";
 import type { Lane } from "../../channel/lane";
 import type { EngineContext } from "../../engine-context";
@@ -16,6 +17,12 @@ import { openDropItem } from "./drop-reader";
 import type { HostedDrop } from "./hosted-drop";
 import type { HostedRow } from "./room-store";
 
+/**
+ * A phone runs its file calls and socket events in one queue. A crowd's reads wait here instead,
+ * so that a new drop or a tap does not wait behind hundreds of them.
+ */
+const READS_AT_ONCE = 4;
+
 export interface DownloadRequest {
   member: DeviceLabel;
   lane: Lane;
@@ -27,6 +34,7 @@ export interface DownloadRequest {
 /** Serves drops to members, each on a lane and at a pace of their own. */
 export class Downloads {
   private readonly serving = new Set<Promise<void>>();
+  private readonly inTurn = pLimit(READS_AT_ONCE);
 
   constructor(
     private readonly context: EngineContext,
@@ -53,7 +61,8 @@ export class Downloads {
     // A member who saves the host's own files is a transfer in History. Relaying is not.
     const record = drop.isOwn ? await this.recordFor(request, picked) : undefined;
     const source: ItemSource = {
-      open: async (item) => openDropItem(platform, drop, found(indexes[item.index]), lane),
+      open: async (item) =>
+        openDropItem(platform, drop, found(indexes[item.index]), lane, this.inTurn),
     };
     const items = record?.items ?? picked;
     const { chunkBytes } = this.pace();

@@ -16,18 +16,38 @@ import type { HostedDrop } from "./hosted-drop";
 /** Some disks keep dates in steps of two seconds. */
 const DATE_SLACK_MS = 2000;
 
+/** Runs a read of the disk when its turn comes. Nothing that waits for a member may take one. */
+export type DiskTurn = <Result>(read: () => Promise<Result>) => Promise<Result>;
+
 /** Reads an item of a drop, also while it is still reaching the host. */
 export async function openDropItem(
   platform: Platform,
   drop: HostedDrop,
   index: number,
   lane: Lane,
+  inTurn: DiskTurn,
 ): Promise<ItemReader> {
   const item = found(drop.items[index]);
-  const fault = drop.faultOf(item);
-  if (fault) throw new Failure(fault);
-  if (drop.isOwn) return pickedSource(platform.files, drop.items).open(item, lane);
-  return new RelayReader(platform, drop, index, lane).opened();
+  const checkAvailable = () => {
+    const fault = drop.faultOf(item);
+    if (fault) throw new Failure(fault);
+  };
+  checkAvailable();
+  if (!drop.isOwn) return new RelayReader(platform, drop, index, lane, inTurn).opened();
+
+  const picked = await pickedSource(platform.files, drop.items).open(item, lane);
+  return {
+    size: picked.size,
+    modifiedAt: picked.modifiedAt,
+    version: picked.version,
+    read: (offset, length) =>
+      inTurn(() => {
+        checkAvailable();
+        return picked.read(offset, length);
+      }),
+    isUnchanged: () => picked.isUnchanged(),
+    close: () => picked.close(),
+  };
 }
 
 /** Without a lane, it waits for as long as the item is still coming. */
@@ -40,7 +60,7 @@ export async function readDropText(
   const item = found(drop.items[index]);
   if (item.type !== "text" || drop.withdrawnItems.has(index)) throw new Failure("not-found");
   if (drop.isOwn) return toUtf8(item.source);
-  const reader = await new RelayReader(platform, drop, index, lane).opened();
+  const reader = await new RelayReader(platform, drop, index, lane, (read) => read()).opened();
   try {
     const sha256 = await reader.knownHash();
     const bytes = await reader.read(0, reader.size);
@@ -66,6 +86,7 @@ class RelayReader implements ItemReader {
     private readonly drop: HostedDrop,
     private readonly index: number,
     private readonly lane: Lane | undefined,
+    private readonly inTurn: DiskTurn,
   ) {}
 
   /** An item's size and date are certain only once its first bytes have come. */
@@ -79,13 +100,15 @@ class RelayReader implements ItemReader {
   async read(offset: number, length: number): Promise<Uint8Array> {
     const item = await this.whileSame(({ bytesDone }) => bytesDone >= offset + length);
     if (item.status !== "done") {
-      const staged = await this.readStaged(offset, length).catch(ignore);
+      const staged = await this.inTurn(() => this.readStaged(offset, length)).catch(ignore);
       if (staged?.length === length) return staged;
     }
     // A staging file that is gone or short has just been moved, or is being sent afresh.
     await this.whileSame(() => false);
-    this.saved ??= await this.openSaved();
-    return this.saved.read(offset, length);
+    return this.inTurn(async () => {
+      this.saved ??= await this.openSaved();
+      return this.saved.read(offset, length);
+    });
   }
 
   async isUnchanged(): Promise<boolean> {

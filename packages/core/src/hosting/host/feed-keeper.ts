@@ -25,6 +25,7 @@ export class FeedKeeper {
   private readonly drops = new Map<string, HostedDrop>();
   private readonly revised = new Set<HostedDrop>();
   private readonly batch: Batch<HostedDrop>;
+  /** A withdrawn drop keeps its list, so it still counts. */
   private itemCount = 0;
   private thumbnailCount = 0;
 
@@ -101,7 +102,6 @@ export class FeedKeeper {
       for (const index of indexes) drop.withdrawnItems.add(index);
     } else {
       this.revise(drop, { withdrawn: true });
-      this.itemCount -= drop.items.length;
       this.dismissReaders(drop, "withdrawn");
     }
   }
@@ -146,7 +146,7 @@ export class FeedKeeper {
   private adopt(row: DropRow): HostedDrop {
     const drop = new HostedDrop(row);
     this.drops.set(row.id, drop);
-    if (!row.withdrawn) this.itemCount += row.items.length;
+    this.itemCount += row.items.length;
     return drop;
   }
 }

@@ -32,7 +32,7 @@ export interface RoomSurroundings {
   /** This device's best address, if it has a network. */
   address(): string | undefined;
   listenAfresh(): Promise<void>;
-  /** `isAwaited` means that a member was offline, and has yet to hear. */
+  /** `isAwaited` means that a member may have yet to hear. */
   onEnded(isAwaited: boolean): Promise<void>;
 }
 
@@ -243,9 +243,14 @@ export class HostedRoom implements OpenRoom {
   /** Without a code, the room is only put away until the next run. */
   private async end(code: FailureCode | null): Promise<void> {
     if (this.ending) return this.ending.done;
-    // The key dies first, so that a crash cannot bring back a room that was closed.
-    if (code) this.store.erase();
-    const isAwaited = this.membership.members().some((member) => !member.online);
+    try {
+      // The key dies first, so that a crash cannot bring back a room that was closed.
+      if (code) this.store.erase();
+    } catch {
+      // A full disk must not keep a room open. It is erased again once its staged files are gone.
+    }
+    // A goodbye that waits behind a slow member's data may never arrive.
+    const isAwaited = this.membership.members().some((member) => !member.online || member.busy);
     this.lifetime.stop();
     this.stopWatching();
     this.keeper.stop();

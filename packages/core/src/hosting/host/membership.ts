@@ -2,6 +2,7 @@ import { hex } from "@scure/base";
 import type { Channel } from "../../channel/channel";
 import type { EngineContext } from "../../engine-context";
 import { Failure, type FailureCode, toFailure } from "../../failure";
+import { LIMITS } from "../../limits";
 import type { Member } from "../feed";
 import { SESSION_KEY_BYTES } from "../link";
 import { Leave, Rename, Welcome } from "../messages";
@@ -54,6 +55,8 @@ export class Membership {
       this.admit(channel);
       return;
     }
+    // One who never begins the code uses up no attempt, and could take every connection.
+    if (this.verifying.size >= LIMITS.codeAttempts) throw new Failure("too-many-attempts");
     this.verifying.add(channel);
     void verifyByCode(this.context, channel)
       .then(() => {

@@ -6,6 +6,7 @@ import { totalSize } from "../../transfer/item";
 import { receiveItemList } from "../../transfer/item-list";
 import { isOver } from "../../transfer/ledger";
 import type { TransferRecord } from "../../transfer/transfer-record";
+import { ROOM_LIMITS } from "../limits";
 import { ListNeeded } from "../messages";
 import type { Pace } from "../pace";
 import { endingFor, endRecord, scopeOf } from "../records";
@@ -83,12 +84,16 @@ export class Uploads {
     try {
       const listing = receiveItemList(lane, itemCount);
       lane.send(ListNeeded, {});
-      const offered = await listing;
+      // Until its list is here, an offer holds places that others' drops may need.
+      const stopTimer = context.platform.clock.after(ROOM_LIMITS.listMs, () => lane.close());
+      const offered = await listing.finally(stopTimer);
       record = this.recordFor(sender, id);
       await record.setItems(offered);
       if (!(await context.ledger.hasRoomFor(record, totalSize(offered)))) {
         throw new Failure("no-space");
       }
+      // Its sender may have cancelled, or been removed, while the list was being stored.
+      if (lane.failure) throw lane.failure;
       record.apply({ type: "start" });
       const drop = this.feed.add({
         id,

@@ -18,7 +18,7 @@ import { paceFor } from "../pace";
 import type { ClientEvent, ClientOptions, RoomClient } from "./client-types";
 import { Connection } from "./connection";
 import { FeedMirror } from "./feed-mirror";
-import { Jobs } from "./jobs";
+import { Jobs, type Pool } from "./jobs";
 import { download, readPieces, requestRuns, upload } from "./requests";
 
 /** An app passes its own `codes`, so that the six digits join its queue of questions. */
@@ -28,11 +28,15 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
   const pace = () =>
     paceFor(connection.state.members.filter(({ online, isHost }) => online && !isHost).length);
   const jobs = new Jobs(() => pace().isCrowded);
-  const lists = new Map<string, Promise<FeedItem[]>>();
+  const lists = new Map<string, { items: Promise<FeedItem[]>; unavailable: number }>();
 
   const feed = new FeedMirror({
     onChange(changed, removed) {
       for (const dropId of removed) lists.delete(dropId);
+      // An item that was taken out has lost its name.
+      for (const { id, unavailable } of changed) {
+        if (lists.get(id)?.unavailable !== unavailable.length) lists.delete(id);
+      }
       if (changed.some(({ status }) => status !== "arriving")) jobs.reconsider();
       events.emit({ type: "feed", changed, removed });
     },
@@ -53,9 +57,9 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
     codes,
   );
 
-  const lookUp = <T>(ask: (main: Lane, lane: Lane) => Promise<T>) =>
+  const lookUp = <T>(ask: (main: Lane, lane: Lane) => Promise<T>, pool: Pool = "lookup") =>
     jobs.add(
-      () => "lookup",
+      () => pool,
       async ({ main, openLane }) => ask(main, openLane()),
     ).finished;
 
@@ -85,10 +89,10 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
     async items(dropId) {
       const drop = feed.get(dropId);
       if (drop && drop.preview.length === drop.itemCount) return drop.preview;
-      const list = lists.get(dropId) ?? fetchList(dropId);
-      lists.set(dropId, list);
-      list.catch(() => lists.delete(dropId));
-      return list;
+      const items = lists.get(dropId)?.items ?? fetchList(dropId);
+      lists.set(dropId, { items, unavailable: drop?.unavailable.length ?? 0 });
+      items.catch(() => lists.delete(dropId));
+      return items;
     },
 
     thumbnail: (dropId, index) =>
@@ -99,10 +103,13 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
       }),
 
     text: (dropId, index) =>
-      lookUp(async (main, lane) => {
-        main.send(GetText, { lane: lane.id, dropId, index });
-        return fromUtf8(await readPieces(lane, LIMITS.textBytes));
-      }),
+      lookUp(
+        async (main, lane) => {
+          main.send(GetText, { lane: lane.id, dropId, index });
+          return fromUtf8(await readPieces(lane, LIMITS.textBytes));
+        },
+        feed.get(dropId)?.status === "arriving" ? "arrivingText" : "lookup",
+      ),
 
     withdraw: (dropId, indexes) =>
       lookUp(async (main, lane) => {

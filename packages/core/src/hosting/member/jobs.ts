@@ -7,9 +7,9 @@ import type { Job } from "./client-types";
  * How many jobs of each kind run at once. Each has its own queue, so that a drop whose sender is
  * slow never holds up one that the host has whole, nor a video a photo.
  */
-const PLACES = { upload: 4, large: 2, small: 4, arriving: 3, lookup: 8 };
+const PLACES = { upload: 4, large: 2, small: 4, arriving: 3, arrivingText: 4, lookup: 8 };
 const PLACES_IN_A_CROWD = { ...PLACES, upload: 2, large: 1, small: 1, arriving: 1 };
-type Pool = keyof typeof PLACES;
+export type Pool = keyof typeof PLACES;
 
 /** One go at a job, on one connection. */
 export interface Attempt {

@@ -1,0 +1,128 @@
+import { expect, test } from "vitest";
+import { LIMITS } from "../limits";
+import { Visitor } from "../testing/memory-browser";
+import { openRoom } from "../testing/room-scene";
+import { bytesOf, hashesIn, MIB } from "../testing/scene";
+import { sendItemList } from "../transfer/item-list";
+import { newId } from "../util/ids";
+import { ROOM_LIMITS } from "./limits";
+import * as wire from "./messages";
+
+const SAVES = { autoSave: true };
+const closingOf = (lane) => new Promise((resolve) => lane.onClose(({ code }) => resolve(code)));
+const listed = (path, type = "file") => ({ type, path, size: 1, modifiedAt: 0, isClip: false });
+
+/** Offers a drop, and never sends a byte of it. */
+async function offer({ world, clock }, channel, items) {
+  const [lane, dropId] = [channel.openLane(), newId(world.crypto)];
+  channel.main.send(wire.Upload, { lane: lane.id, dropId, itemCount: items.length });
+  await clock.run(lane.next(wire.ListNeeded));
+  await sendItemList(lane, items);
+  return { lane, dropId };
+}
+
+test("an item of the host's own that it removes stops, even halfway", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  const blue = await world.member("Blue phone", host.link, SAVES);
+  world.network.bytesPerMs = 5000;
+  host.device.disk.put("/private.mp4", bytesOf(30 * MIB));
+  host.device.disk.put("/notes.txt", "notes");
+  const id = await host.drop("/private.mp4", "/notes.txt");
+  await clock.until(() => blue.drops.get(id)?.savedBytes > 0);
+  await clock.run(host.api.withdraw(roomId, id, [0]));
+  await blue.sees(id, { saveStatus: "saved" });
+  expect(Object.keys(hashesIn(blue.device))).toEqual(["notes.txt"]);
+});
+
+test("a removed item loses its name in a list that a member has already read", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  const paths = Array.from({ length: 8 }, (_, at) => `/${at}.txt`);
+  for (const path of paths) host.device.disk.put(path, path);
+  const id = await host.drop(...paths);
+  await blue.sees(id);
+  const lastName = async () => (await clock.run(blue.api.items(roomId, id)))[7].path;
+  expect(await lastName()).toBe("7.txt");
+  await clock.run(host.api.withdraw(roomId, id, [7]));
+  await clock.until(() => blue.drops.get(id).unavailable.length > 0);
+  expect(await lastName()).toBe("…");
+});
+
+test("a key expires also when the host's records cannot be written", async () => {
+  const { world, clock, host } = await openRoom("qr");
+  const { link } = host;
+  const guest = await world.member("Blue phone", link);
+  const { connection } = host.device.storage;
+  connection.exec(`create trigger full before delete on hosted_rooms
+    begin select raise(abort, 'database or disk is full'); end`);
+  await clock.advance(ROOM_LIMITS.qrIdleMs + 1000);
+  expect(guest.room).toMatchObject({ status: "ended", errorCode: "room-closed" });
+  await expect(world.member("Red phone", link)).rejects.toThrow("unreachable");
+});
+
+test("a member too slow to hear the goodbye still learns that the room closed", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  const blue = await world.member("Blue phone", host.link, SAVES);
+  host.device.disk.put("/film.mp4", bytesOf(20 * MIB));
+  world.network.bytesPerMs = 300;
+  const id = await host.drop("/film.mp4");
+  await clock.until(() => blue.drops.get(id)?.savedBytes > 0);
+  blue.device.station.isUp = false;
+  await clock.run(host.api.close(roomId));
+  blue.device.station.isUp = true;
+  await clock.until(() => blue.room.status === "ended");
+  expect(blue.room.errorCode).toBe("room-closed");
+});
+
+test("strangers who ask for a code and never begin it cannot take every connection", async () => {
+  const { world, clock, host } = await openRoom();
+  const visitor = new Visitor(world, host.link);
+  let channel;
+  for (let count = 0; count <= LIMITS.codeAttempts; count++) {
+    channel = await clock.run(visitor.openChannel());
+    channel.setPatience(ROOM_LIMITS.patienceMs);
+    channel.main.send(wire.Join, { roomId: null, sessionKey: null });
+  }
+  expect(await clock.run(closingOf(channel.main), 1000)).toBe("too-many-attempts");
+  expect((await world.member("Blue phone", host.link)).room.status).toBe("open");
+});
+
+test("an offer whose list never comes gives its places back", async () => {
+  const { world, clock, host } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  const channel = await clock.run(new Visitor(world, host.link).enter());
+  channel.setPatience(ROOM_LIMITS.patienceMs);
+  const lane = channel.openLane().id;
+  channel.main.send(wire.Upload, {
+    lane,
+    dropId: newId(world.crypto),
+    itemCount: ROOM_LIMITS.items,
+  });
+  await clock.advance(ROOM_LIMITS.listMs + 1000);
+  expect(channel.main.isOpen).toBe(true);
+  await host.sees(await blue.drop({ text: "hello" }), { status: "ready" });
+});
+
+test("a drop that is cancelled as it is offered never shows", async () => {
+  const scene = await openRoom();
+  const { world, clock, host } = scene;
+  const channel = await clock.run(new Visitor(world, host.link).enter());
+  const { lane } = await offer(scene, channel, [listed("a.txt")]);
+  lane.close();
+  await clock.advance(1000);
+  expect(host.drops.size).toBe(0);
+});
+
+test("texts that wait for a stalled sender hold up no other look-up", async () => {
+  const scene = await openRoom();
+  const { world, clock, host, roomId } = scene;
+  const blue = await world.member("Blue phone", host.link);
+  const channel = await clock.run(new Visitor(world, host.link).enter());
+  const texts = Array.from({ length: 10 }, (_, at) => listed(`${at}.txt`, "text"));
+  const { dropId } = await offer(scene, channel, texts);
+  const id = await host.drop({ text: "hello" });
+  await blue.sees(dropId);
+  await blue.sees(id);
+  for (const index of texts.keys()) blue.api.text(roomId, dropId, index).catch(() => {});
+  expect(await clock.run(blue.api.text(roomId, id, 0), 1000)).toBe("hello");
+});
