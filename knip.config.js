@@ -13,7 +13,9 @@ export default {
       ],
       ignoreDependencies: [
         // A global install has only these. The install test keeps them equal to the workspaces'.
-        ...Object.keys(manifest.dependencies).filter((name) => name !== "esbuild"),
+        ...Object.keys(manifest.dependencies).filter(
+          (name) => !["esbuild", "p-limit"].includes(name),
+        ),
         // bench/list-files.js has esbuild find these.
         "@dfs/computer",
         "@dfs/core",
