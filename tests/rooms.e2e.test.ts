@@ -95,6 +95,30 @@ test.skipIf(!canMakeNetworks).for(Object.keys(PROGRAMS))(
   },
 );
 
+test.skipIf(!canMakeNetworks)(
+  "a member of a room that closes early exits 0, and says what it did not save or send",
+  async ({ lab }) => {
+    const network = lab.network();
+    const devices = ["Host", "Kitchen laptop"].map((name) => {
+      const host = network.addHost();
+      host.shape(20);
+      return lab.device(name, { host });
+    });
+    const [host, laptop] = await withFolders(lab, devices, 64 * MIB);
+    const hosting = inRoom(host.device, "host", host.path);
+    const joining = inRoom(laptop.device, "join", await linkOf(hosting), laptop.path);
+    await joining.next({ event: "drop", mine: true });
+    await joining.next({ event: "status", status: "active", direction: "in" });
+    await hosting.kill("SIGINT");
+    await joining.succeeded();
+    expect(joining.all({ event: "room", status: "ended" })).toMatchObject([
+      { error: "room-closed", unsaved: 1, unsent: 1 },
+    ]);
+    await joining.printed(/Not sent in full:\s+"Kitchen laptop".*Not saved in full:\s+"Host"/s);
+    expect(Object.keys(await hashTree(laptop.device.inbox))).not.toContain("Host/film.mp4");
+  },
+);
+
 test("dfs share draws its code, and a later session honours no earlier key", async ({ lab }) => {
   const host = lab.device("Kitchen laptop");
   const guest = lab.device("Study computer");

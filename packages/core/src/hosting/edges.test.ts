@@ -77,13 +77,14 @@ test("a member too slow to hear the goodbye still learns that the room closed", 
 test("strangers who ask for a code and never begin it cannot take every connection", async () => {
   const { world, clock, host } = await openRoom();
   const visitor = new Visitor(world, host.link);
-  let channel;
+  const closings = [];
   for (let count = 0; count <= LIMITS.codeAttempts; count++) {
-    channel = await clock.run(visitor.openChannel());
+    const channel = await clock.run(visitor.openChannel());
     channel.setPatience(ROOM_LIMITS.patienceMs);
     channel.main.send(wire.Join, { roomId: null, sessionKey: null });
+    closings.push(closingOf(channel.main));
   }
-  expect(await clock.run(closingOf(channel.main), 1000)).toBe("too-many-attempts");
+  expect(await clock.run(closings.at(-1), 1000)).toBe("too-many-attempts");
   expect((await world.member("Blue phone", host.link)).room.status).toBe("open");
 });
 
@@ -125,4 +126,23 @@ test("texts that wait for a stalled sender hold up no other look-up", async () =
   await blue.sees(id);
   for (const index of texts.keys()) blue.api.text(roomId, dropId, index).catch(() => {});
   expect(await clock.run(blue.api.text(roomId, id, 0), 1000)).toBe("hello");
+});
+
+test("an item that failed at its sender follows by itself once Retry brings it", async () => {
+  const { world, clock, host } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  const red = await world.member("Red phone", host.link, SAVES);
+  const { disk } = blue.device;
+  world.network.bytesPerMs = 5000;
+  disk.put("/a.mp4", bytesOf(12 * MIB));
+  disk.put("/b.mp4", bytesOf(3 * MIB));
+  disk.put("/c.txt", "late");
+  const id = await blue.drop("/a.mp4", "/b.mp4", "/c.txt");
+  await clock.run(blue.device.engine.context.platform.files.remove("/c.txt"));
+  expect(await red.device.ended()).toMatchObject({ errorCode: "items-failed" });
+
+  disk.put("/c.txt", "late");
+  await blue.device.api.transfers.retry((await blue.device.ended()).id);
+  await red.sees(id, { saveStatus: "saved", savedCount: 3 });
+  expect(Object.keys(hashesIn(red.device))).toEqual(["a.mp4", "b.mp4", "c.txt"]);
 });

@@ -184,11 +184,15 @@ export class JoinedRoom implements OpenRoom {
       this.saves.resumeWhere(dropId, () => true).catch(ignore);
     }
     for (const drop of changed) {
-      // A post brings a new list; mere progress keeps the old one.
-      const isPost = drop.unavailable !== this.drops.get(drop.id)?.unavailable;
+      const before = this.drops.get(drop.id)?.unavailable;
       this.drops.set(drop.id, drop);
       this.news.add(drop.id);
-      if (!isPost) continue;
+      // A post brings a new list; mere progress keeps the old one.
+      if (drop.unavailable === before) continue;
+      // Its sender is trying again with items that had failed.
+      if (before && drop.unavailable.length < before.length) {
+        this.saves.resumeWhere(drop.id, (row) => row.errorCode === "items-failed").catch(ignore);
+      }
       this.pursue(drop.id);
       this.autoSave(drop);
     }
