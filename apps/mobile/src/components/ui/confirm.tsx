@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { createPrompt, usePrompt } from "@/stores/prompt";
 import { cn } from "@/theme/classes";
 import { Button } from "./button";
-import { DIALOG_BOX, DIALOG_LAYER, useDialogFrame } from "./dialog";
+import { DIALOG_BOX, DIALOG_LAYER, focusDialog, useDialogFrame } from "./dialog";
 import { useOverlay } from "./overlay";
 import { Text } from "./text";
 
@@ -35,7 +35,7 @@ function ConfirmDialog({ title, message, action, cancel, danger }: Confirmation)
     <Primitive.Root open onOpenChange={() => prompt.answer(false)} style={{ position: "absolute" }}>
       <Primitive.Portal>
         <View className={cn(DIALOG_LAYER, "items-center justify-center")}>
-          <Primitive.Content>
+          <Primitive.Content aria-modal onOpenAutoFocus={focusDialog}>
             <View className={DIALOG_BOX} style={frame}>
               <View className="gap-1">
                 <Primitive.Title>

@@ -79,7 +79,7 @@ export function Dialog(props: Props) {
 }
 
 /** A dialog can appear in the middle of typing, so no button may be waiting for a key. */
-function focusDialog(event: Event): void {
+export function focusDialog(event: Event): void {
   event.preventDefault();
   if (event.target instanceof HTMLElement) event.target.focus();
 }
