@@ -99,6 +99,7 @@ describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
     const upload = await makeFile(join(lab.folder(), "upload.zip"), MIB);
     await drop(guest, upload);
     await host.shows("Saved");
+    await host.shows("Show code");
     expect(await hashFile(join(host.device.inbox, "upload.zip"))).toBe(await hashFile(upload));
 
     await host.shows("Online · Computer");

@@ -196,6 +196,7 @@ describe.skipIf(!canOpenWindows)("two windows", () => {
   test("paired devices send with one tap, and can be renamed and unpaired", async () => {
     await Promise.all([laptop.press("Paired Devices"), phone.press("Paired Devices")]);
     await laptop.press("Pair");
+    await laptop.shows("Confirm on it");
     await phone.page.getByRole("dialog").getByRole("button", { name: "Pair" }).click();
     for (const { page } of [laptop, phone]) {
       const oneTap = page.getByRole("switch", { name: "One-tap send" });
@@ -218,6 +219,8 @@ describe.skipIf(!canOpenWindows)("two windows", () => {
     await laptop.shows("Delivered");
 
     await phone.press(`Unpair ${laptop.name}`);
+    await phone.page.locator("[role=alertdialog]:focus-within").waitFor();
+    await expectAccessible(phone);
     await phone.press("Unpair");
     await phone.shows("No paired devices yet");
   });

@@ -31,6 +31,10 @@ export function NearbyTrouble({ onQr }: { onQr: () => unknown }) {
       </EmptyState>
     );
   }
+  if (self.hosts.length === 0) {
+    const { title, next } = describeFailure("no-network");
+    return <EmptyState icon={WifiOff} tone="warning" title={title} hint={next} />;
+  }
   if (unreachable.length > 0) {
     const names = safeText(unreachable.join(", "));
     return (
@@ -41,10 +45,7 @@ export function NearbyTrouble({ onQr }: { onQr: () => unknown }) {
       />
     );
   }
-  if (devices.some((device) => device.online)) return null;
-  if (self.hosts.length > 0) return <Searching />;
-  const { title, next } = describeFailure("no-network");
-  return <EmptyState icon={WifiOff} tone="warning" title={title} hint={next} />;
+  return devices.some((device) => device.online) ? null : <Searching />;
 }
 
 function Searching() {

@@ -17,8 +17,12 @@ import { DeviceRow } from "./device-row";
 
 export function PairButton({ device }: { device: Device }) {
   const name = safeText(device.name);
+  const [isWaiting, setWaiting] = useState(false);
   const pair = async () => {
-    await api().devices.pair(device.id);
+    setWaiting(true);
+    await api()
+      .devices.pair(device.id)
+      .finally(() => setWaiting(false));
     toast(t`Paired with ${name}`);
   };
   return (
@@ -26,7 +30,7 @@ export function PairButton({ device }: { device: Device }) {
       small
       variant="ghost"
       icon={Link}
-      label={t`Pair`}
+      label={isWaiting ? t`Confirm on it` : t`Pair`}
       disabled={!device.online}
       onPress={pair}
     />

@@ -30,7 +30,7 @@ function Shortcut(props: { icon: LucideIcon; label: string; onPress: () => unkno
     <Pressable
       role="button"
       onPress={press}
-      className="min-h-19 flex-1 items-center justify-center gap-2 rounded-xl bg-quiet px-1 py-3 active:opacity-70"
+      className="min-h-19 flex-1 items-center gap-2 rounded-xl bg-quiet px-1 py-3.5 active:opacity-70"
     >
       <Icon as={props.icon} size={22} color="accentText" />
       <Text variant="support" tone="plain" className="text-center font-semibold">

@@ -3,13 +3,19 @@ import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Platform } from "react-native";
 import { useNow } from "@/hooks/use-now";
+import { useWide } from "@/hooks/use-wide";
 import { Invitation } from "../devices/invitation";
 import { Button } from "../ui/button";
 import { Section } from "../ui/card";
 import { Text } from "../ui/text";
 
 export function RoomInvite({ room }: { room: Room }) {
-  const [isShown, setShown] = useState(true);
+  const isWide = useWide();
+  const [choice, setShown] = useState<boolean | null>(null);
+  // In one column the code fills the screen, and would hide the uploads of whoever scanned it.
+  const hasServed =
+    room.mode === "qr" && room.members.some(({ id, online }) => online && id !== room.selfId);
+  const isShown = choice ?? (isWide || !hasServed);
   return (
     <Section
       title={room.locked ? t`Closed to new members` : t`Scan to join`}

@@ -41,7 +41,7 @@ export function ItemLine({ item, below, ...row }: LineProps) {
       title={name}
       subtitle={
         <>
-          <Text variant="meta" numberOfLines={1}>
+          <Text variant="meta" numberOfLines={1} ellipsizeMode="middle">
             {folder ? `${size} · ${folder}` : size}
           </Text>
           {below}
