@@ -1,14 +1,13 @@
 import { Failure } from "@dfs/core/failure";
 import { CHUNK_BYTES } from "@dfs/core/limits";
 import { type Cipher, type Crypto, type Hasher, TAG_BYTES } from "@dfs/core/ports/crypto";
-import { concatBytes } from "@dfs/core/util/bytes";
-import { ignore } from "@dfs/core/util/ignore";
 import { x25519 } from "@noble/curves/ed25519.js";
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { randomBytes } from "@noble/hashes/utils.js";
 import { openInPlace, sealInPlace } from "./chacha";
 import { handOver } from "./hand-over";
+import { recordBuffers } from "./record-buffers";
 import { createScriptHasher } from "./script-hasher";
 import { SpareBuffers } from "./spare-buffers";
 import { createWorkerPool } from "./workers";
@@ -27,7 +26,7 @@ let hasherCount = 0;
 function createChaCha(key: Uint8Array): Cipher {
   return {
     async seal(nonce, parts, ad) {
-      const bytes = concatBytes([...parts, TAG_ROOM]);
+      const bytes = recordBuffers.fill([...parts, TAG_ROOM]);
       return bytes.length < WORKER_BYTES
         ? [sealInPlace({ key, nonce, ad }, bytes)]
         : [await nextCipherWorker().seal({ key, nonce, ad }, handOver(bytes))];
@@ -47,11 +46,8 @@ function createWorkerHasher(): Hasher {
   const waiting: Promise<void>[] = [];
   return {
     update(bytes) {
-      waiting.push(
-        bytes.length === CHUNK_BYTES
-          ? worker.hash(id, handOver(chunkBuffers.fill([bytes]))).then(chunkBuffers.giveBack)
-          : worker.hash(id, handOver(bytes.slice())).then(ignore),
-      );
+      const copy = handOver(chunkBuffers.fill([bytes]));
+      waiting.push(worker.hash(id, copy).then(chunkBuffers.giveBack));
       return waiting.length > HASHES_AHEAD ? waiting.shift() : undefined;
     },
     digest: () => Promise.all(waiting).then(() => worker.digest(id)),

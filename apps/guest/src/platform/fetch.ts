@@ -1,9 +1,21 @@
 import type { Fetch } from "@dfs/core/hosting/http/stream-client";
 import { CHUNK_BYTES } from "@dfs/core/limits";
 import { handOver } from "./hand-over";
+import { RECORD_BYTES, recordBuffers } from "./record-buffers";
+import { SpareBuffers } from "./spare-buffers";
 import { createWorkerPool } from "./workers";
 
 const nextPostWorker = createWorkerPool(1);
+const postBuffers = new SpareBuffers(3 * RECORD_BYTES);
+
+/** Starting a POST copies its body several times, so a worker does it. */
+async function post(path: string, parts: readonly Uint8Array[]): Promise<number> {
+  const joined = postBuffers.fill(parts);
+  for (const part of parts) recordBuffers.giveBack(part);
+  const { status, body } = await nextPostWorker().post(location.origin + path, handOver(joined));
+  postBuffers.giveBack(body);
+  return status;
+}
 
 /** Reads into one buffer again and again, where the browser can. */
 function readerOf(body: ReadableStream<Uint8Array>) {
@@ -25,11 +37,7 @@ function readerOf(body: ReadableStream<Uint8Array>) {
 }
 
 export const browserFetch: Fetch = async (path, init) => {
-  if (init) {
-    // Starting a POST copies its body several times, so a worker does it.
-    const status = await nextPostWorker().post(location.origin + path, handOver(init.body));
-    return { status, body: null };
-  }
+  if (init) return { status: await post(path, init.body), body: null };
   const { status, body } = await fetch(path);
   return { status, body: body && { getReader: () => readerOf(body) } };
 };

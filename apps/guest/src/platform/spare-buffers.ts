@@ -1,22 +1,35 @@
+import { byteCount } from "@dfs/core/util/bytes";
+
 /**
  * Buffers that travel to a worker and back, and are used again. Fresh memory for each chunk would
  * cost more, in page faults and garbage collection, than copying the chunk does.
  */
 export class SpareBuffers {
-  private readonly spare: ArrayBufferLike[] = [];
+  private readonly spare: ArrayBuffer[] = [];
 
   constructor(private readonly capacity: number) {}
 
-  /** The parts, joined at the start of a buffer that is the caller's until `giveBack`. */
-  fill(parts: readonly Uint8Array[]): Uint8Array {
-    const bytes = new Uint8Array(this.spare.pop() ?? new ArrayBuffer(this.capacity));
-    let length = 0;
+  /**
+   * The parts, joined at the start of a buffer that is the caller's until `giveBack`. Parts that
+   * are too large, or would leave it mostly empty, get a buffer of their own size.
+   */
+  fill(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+    const size = byteCount(parts);
+    const fits = size <= this.capacity && size > this.capacity / 4;
+    const buffer = (fits && this.spare.pop()) || new ArrayBuffer(fits ? this.capacity : size);
+    const bytes = new Uint8Array(buffer, 0, size);
+    let at = 0;
     for (const part of parts) {
-      bytes.set(part, length);
-      length += part.length;
+      bytes.set(part, at);
+      at += part.length;
     }
-    return bytes.subarray(0, length);
+    return bytes;
   }
 
-  readonly giveBack = (bytes: Uint8Array): void => void this.spare.push(bytes.buffer);
+  /** Ignores a buffer of any other size than its own. */
+  readonly giveBack = ({ buffer }: Uint8Array): void => {
+    if (buffer instanceof ArrayBuffer && buffer.byteLength === this.capacity) {
+      this.spare.push(buffer);
+    }
+  };
 }

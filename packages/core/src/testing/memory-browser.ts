@@ -60,7 +60,7 @@ export class Visitor {
   /** The browser's half of HTTP, with a connection for each request. */
   readonly fetch: Fetch = async (path, init) => {
     const caller = await this.call();
-    const body = init?.body ?? new Uint8Array();
+    const body = concatBytes(init?.body ?? []);
     const method = init?.method ?? "GET";
     caller.say(`${method} ${path} HTTP/1.1\r\nContent-Length: ${body.length}\r\n\r\n`, body);
     await caller.changed.until(() => caller.isClosed || caller.text.includes("\r\n\r\n"));

@@ -122,7 +122,7 @@ test("POSTs that overtake each other, or are repeated or forged, leave the strea
   const fetch = async (path, init) => {
     if (!init) streams++;
     if (!init) return visitor.fetch(path);
-    const junk = { method: "POST", body: new Uint8Array(init.body.length) };
+    const junk = { method: "POST", body: init.body.map((part) => new Uint8Array(part.length)) };
     const next = path.replace(/\/(\d+)\//, (_, number) => `/${Number(number) + 1}/`);
     refusals.add((await visitor.fetch(next, junk)).status);
     if (posts++ % 3 === 0) await clock.sleep(60);

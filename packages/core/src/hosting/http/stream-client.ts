@@ -10,7 +10,7 @@ import { Signal } from "../../util/signal";
 import { Inflow } from "./inflow";
 import { KEY_BYTES, POSTS_IN_FLIGHT, PREAMBLE_BYTES, postTag, streamPath } from "./stream-wire";
 
-/** Writes that wait are joined into one POST of about this size. */
+/** Writes are joined into POSTs of about this size, since each costs a browser milliseconds. */
 const BATCH_BYTES = 2 * CHUNK_BYTES;
 
 interface BodyReader {
@@ -18,10 +18,10 @@ interface BodyReader {
   cancel(): Promise<void>;
 }
 
-/** The part of `fetch` that is used. Paths are relative to the page. */
+/** The part of `fetch` that is used. Paths are relative to the page, and it joins the body. */
 export type Fetch = (
   path: string,
-  init?: { method: "POST"; body: Uint8Array<ArrayBuffer> },
+  init?: { method: "POST"; body: readonly Uint8Array[] },
 ) => Promise<{ status: number; body: { getReader(): BodyReader } | null }>;
 
 export interface HttpDialer {
@@ -123,8 +123,15 @@ class ClientStream implements Socket {
     }
   }
 
+  /** While a POST is under way, only a full one joins it. */
+  private get isPostDue(): boolean {
+    if (this.inFlight === 0) return this.waiting.length > 0;
+    const waitingBytes = byteCount(this.waiting.flatMap((write) => write.parts));
+    return this.inFlight < POSTS_IN_FLIGHT && waitingBytes >= BATCH_BYTES;
+  }
+
   private upload(): void {
-    while (this.waiting.length > 0 && this.inFlight < POSTS_IN_FLIGHT) {
+    while (this.isPostDue) {
       const parts: Uint8Array[] = [];
       while (byteCount(parts) < BATCH_BYTES) {
         const write = this.waiting.shift();
@@ -136,11 +143,10 @@ class ClientStream implements Socket {
     }
   }
 
-  private async post(parts: Uint8Array[]): Promise<void> {
+  private async post(body: Uint8Array[]): Promise<void> {
     const { fetch, crypto } = this.dialer;
-    const body = concatBytes(parts);
     const number = this.nextNumber++;
-    const path = `${this.path}/${number}/${postTag(crypto, this.secret, number, body.length)}`;
+    const path = `${this.path}/${number}/${postTag(crypto, this.secret, number, byteCount(body))}`;
     this.inFlight++;
     const response = await fetch(path, { method: "POST", body }).catch(ignore);
     this.inFlight--;
