@@ -1,14 +1,13 @@
 import type { Device } from "@dfs/core/api/devices";
 import { safeText } from "@dfs/core/util/safe-text";
 import { t } from "@lingui/core/macro";
-import { router } from "expo-router";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Plus from "lucide-react-native/icons/plus";
 import QrCode from "lucide-react-native/icons/qr-code";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
+import { ConnectLink } from "@/components/devices/connect-link";
 import { DeviceRow, SendMark } from "@/components/devices/device-row";
 import { NearbyTrouble } from "@/components/devices/nearby-trouble";
 import { describeRoom, roomTitle } from "@/components/room/room-words";
@@ -73,18 +72,7 @@ export default function SendTo() {
       }
     >
       <SelectionSummary />
-      <Section
-        title={t`Nearby`}
-        action={
-          <Button
-            small
-            variant="link"
-            icon={Plus}
-            label={t`Connect`}
-            onPress={() => router.push("/connect")}
-          />
-        }
-      >
+      <Section title={t`Nearby`} action={<ConnectLink />}>
         {devices.map(
           (device) =>
             device.online && <DeviceRow key={device.id} device={device} {...deviceProps(device)} />,

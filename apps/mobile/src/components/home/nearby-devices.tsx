@@ -1,10 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import Plus from "lucide-react-native/icons/plus";
 import { useNearby } from "@/stores/nearby-store";
+import { ConnectLink } from "../devices/connect-link";
 import { DeviceRow, SendMark } from "../devices/device-row";
 import { NearbyTrouble } from "../devices/nearby-trouble";
-import { Button } from "../ui/button";
 import { Section } from "../ui/card";
 import { receiveViaQr } from "./shortcuts";
 
@@ -14,15 +13,7 @@ export function NearbyDevices() {
     <Section
       title={t`Nearby`}
       count={devices.filter((device) => device.online).length}
-      action={
-        <Button
-          small
-          variant="link"
-          icon={Plus}
-          label={t`Connect`}
-          onPress={() => router.push("/connect")}
-        />
-      }
+      action={<ConnectLink />}
     >
       {devices.map((device) =>
         device.online ? (
