@@ -195,12 +195,17 @@ export class IncomingSession extends Session {
     this.lane = lane;
     channel.main.send(Accepted, { lane: lane.id, pause: this.pauseState });
     receiver.pull(lane).then(
-      () => {
-        if (this.row.failedCount === 0) this.end("completed");
-        else this.end("failed", new Failure("items-failed"));
-      },
+      () => this.finish(),
       (error) => error === lane.failure || this.end("failed", toFailure(error)),
     );
+  }
+
+  /** Whoever looks at the inbox on "completed" finds only the files. */
+  private async finish(): Promise<void> {
+    this.storing = this.nearby.context.ledger.removeStaging(this.row).catch(ignore);
+    await this.storing;
+    if (this.row.failedCount === 0) this.end("completed");
+    else this.end("failed", new Failure("items-failed"));
   }
 
   private newReceiver(): ItemReceiver {

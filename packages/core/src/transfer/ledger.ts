@@ -158,6 +158,13 @@ export class Ledger {
     return bytes <= Math.max(free, 0);
   }
 
+  async removeStaging({ id, inbox }: TransferRow): Promise<void> {
+    const { files } = this.platform;
+    if (inbox === null) return;
+    await files.remove(stagingFolderOf(files, inbox, id));
+    await files.removeIfEmpty(files.stagingRoot(inbox));
+  }
+
   /** Deletes what processes that died left behind, and what no Retry needs. */
   async sweepLeftovers(): Promise<void> {
     const { database, processes } = this.platform;
@@ -206,12 +213,9 @@ export class Ledger {
     return record;
   }
 
-  private async sweep({ id, inbox, cleared }: TransferRow): Promise<void> {
-    const { files } = this.platform;
-    if (cleared) deleteItems(this.platform.database, id);
-    await this.temporaries.release(id);
-    if (inbox === null) return;
-    await files.remove(stagingFolderOf(files, inbox, id));
-    await files.removeIfEmpty(files.stagingRoot(inbox));
+  private async sweep(row: TransferRow): Promise<void> {
+    if (row.cleared) deleteItems(this.platform.database, row.id);
+    await this.temporaries.release(row.id);
+    await this.removeStaging(row);
   }
 }
