@@ -220,10 +220,15 @@ test("an entry whose file was replaced neither deletes, hides nor names the new 
 });
 
 test("a tool copies no private file into Files", async () => {
-  const { api, hide, run } = await phoneWithPasscode();
+  const { api, hide, run, phone } = await phoneWithPasscode();
   await hide("secret");
-  const result = await run(api.tools.run("strip", [{ uri: "/vault", name: "vault" }]));
-  expect(result).toEqual({ saved: [], failed: [], converted: [] });
+  const strip = (uri) => run(api.tools.run("strip", [{ uri, name: "picked" }]));
+  await expect(strip("/vault")).rejects.toThrow("locked");
+  const hidden = Object.keys(phone.disk.tree("/vault"));
+  expect(hidden).not.toEqual([]);
+  for (const path of hidden) {
+    expect(await strip(`/vault/${path}`)).toEqual({ saved: [], failed: [], converted: [] });
+  }
 });
 
 async function phoneThatLostItsRecords(prepare = async (_scene) => {}) {
