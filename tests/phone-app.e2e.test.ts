@@ -1,4 +1,5 @@
 // The app as the screens start it, `connectApp()`, in this process and against a real `dfs`.
+import { createServer } from "node:net";
 import { basename, join } from "node:path";
 import { expect, onTestFinished, vi } from "vitest";
 import { startPhone } from "../apps/mobile/rig/testing/phone.ts";
@@ -24,11 +25,18 @@ async function openApp(settings) {
 test("an iPhone that lost its sockets while suspended is reached again on return", async ({
   lab,
 }) => {
+  // Off the usual ports, which another test could take while the phone has let go of them.
+  const blockers = [47800, 47801].map((port) =>
+    createServer((socket) => socket.destroy())
+      .on("error", () => {})
+      .listen(port, "127.0.0.1"),
+  );
   const phone = await openApp({ os: "ios" });
   const laptop = lab.device("Kitchen laptop");
   const folder = lab.folder();
   const photo = await makeFile(join(folder, "photo.jpg"), 3 * MIB);
   const link = (await phone.api.rooms.host("qr")).invite.link;
+  for (const blocker of blockers) blocker.close();
 
   phone.setAppState("background");
   phone.reclaimSockets();
