@@ -7,6 +7,11 @@ import type { MemberRow, RoomStore } from "./room-store";
 /** Leaves room for a number in brackets. */
 const STEM_LENGTH = LIMITS.deviceNameLength - 6;
 
+/** Takes off what `freeName` adds. */
+export function withoutNumber(name: string): string {
+  return name.replace(/( \(\d+\))+$/, "");
+}
+
 /** Who belongs to a hosted room, online or not, and who was removed from it. */
 export class Roster {
   private readonly rows: Map<string, MemberRow>;
@@ -47,6 +52,8 @@ export class Roster {
 
   /** `memberId` is null for the host. */
   freeName(wanted: string, memberId: string | null): string {
+    // Every guest would see a number that one guest's name had caused.
+    if (memberId === null && this.store.row.mode === "qr") return wanted;
     const others = this.list().flatMap(({ id, name }) => (id === memberId ? [] : name));
     if (memberId !== null) others.push(this.store.row.hostName);
     const taken = new Set(others.map(foldText));

@@ -7,6 +7,7 @@ import { ROOM_LIMITS } from "../limits";
 import { CaughtUp, DROPS_PER_MESSAGE, Post, Progress, Roster, Unpost } from "../messages";
 import type { FeedChange } from "./feed-keeper";
 import type { HostedDrop } from "./hosted-drop";
+import { withoutNumber } from "./roster";
 
 interface RosterNews {
   locked: boolean;
@@ -67,8 +68,9 @@ export class Session {
       if (count++ === DROPS_PER_MESSAGE) break;
       this.untold.delete(drop);
       const posted = drop.posted();
+      const senderName = this.shownName(posted.senderId, posted.senderName);
       if (drop.row.withdrawn) lane.send(Unpost, { dropId: drop.id });
-      else if (isRevised) lane.send(Post, { drop: posted });
+      else if (isRevised) lane.send(Post, { drop: { ...posted, senderName } });
       else progress.push([drop.id, posted.arrivedBytes, posted.thumbnailsUpTo]);
     }
     if (progress.length > 0) lane.send(Progress, { drops: progress });
@@ -83,6 +85,14 @@ export class Session {
   private sendRoster({ locked, members }: RosterNews): void {
     const seen = ({ id, isHost }: Member) => this.mode === "room" || isHost || id === this.memberId;
     this.untoldRoster = undefined;
-    this.channel.main.send(Roster, { locked, members: members.filter(seen) });
+    const shown = members
+      .filter(seen)
+      .map((member) => ({ ...member, name: this.shownName(member.id, member.name) }));
+    this.channel.main.send(Roster, { locked, members: shown });
+  }
+
+  /** A QR guest who saw "Phone (2)" would know of another guest. */
+  private shownName(memberId: string, name: string): string {
+    return this.mode === "qr" && memberId === this.memberId ? withoutNumber(name) : name;
   }
 }
