@@ -41,6 +41,8 @@ export interface Transfer {
   errorCode: FailureCode | null;
   errorDetail: string | null;
   canRetry: boolean;
+  /** Whether Pause works on it while it is under way. */
+  canPause: boolean;
   /** Incoming only: the folder that it lands in. */
   inbox: string | null;
 }

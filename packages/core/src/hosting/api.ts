@@ -34,10 +34,15 @@ export interface Room {
 export interface RoomDrop extends Drop {
   /** Dropped by this device, which has nothing to save. */
   mine: boolean;
-  /** `saved` once every available item is in Files; `partial` after saving only some. */
-  saveStatus: "unsaved" | "saving" | "partial" | "saved" | "failed";
+  /**
+   * `saved` once every available item is in Files, or `incomplete` if others never reached the host.
+   * `partial` while only some are.
+   */
+  saveStatus: "unsaved" | "saving" | "paused" | "partial" | "incomplete" | "saved" | "failed";
   savedCount: number;
   savedBytes: number;
+  /** Every available item has been saved once. Only `save` fetches those deleted since. */
+  fetched: boolean;
   /** Why saving failed. */
   errorCode: FailureCode | null;
   /** The History row of its upload or latest save, which has speed and per-item progress. */
@@ -46,7 +51,7 @@ export interface RoomDrop extends Drop {
 
 export interface RoomItem extends FeedItem {
   available: boolean;
-  saveStatus: "unsaved" | "saving" | "saved" | "failed";
+  saveStatus: "unsaved" | "saving" | "paused" | "saved" | "failed";
   /** Its id in Files, once saved. */
   fileId: string | null;
 }
@@ -89,8 +94,9 @@ export interface RoomsApi {
   drop(roomId: string, draftId: string): Promise<string>;
   /** Takes a drop, or some of its items, out of the room: one's own, or as the host anyone's. */
   withdraw(roomId: string, dropId: string, indexes?: number[]): Promise<void>;
-  /** Starts saving a drop or some of its items. What is saved or being saved is skipped. */
+  /** Starts or resumes saving a drop or some items. What is saved or being saved is skipped. */
   save(roomId: string, dropId: string, indexes?: number[]): Promise<void>;
+  /** Leaves out the items that were saved and then deleted. */
   saveAll(roomId: string): Promise<void>;
   /** Turning it on also saves what is already there. */
   setAutoSave(roomId: string, on: boolean): Promise<void>;

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { parseInput } from "../channel/message";
 import { LIMITS } from "../limits";
 import { Visitor } from "../testing/memory-browser";
 import { openRoom } from "../testing/room-scene";
@@ -7,6 +8,7 @@ import { sendItemList } from "../transfer/item-list";
 import { newId } from "../util/ids";
 import { ROOM_LIMITS } from "./limits";
 import * as wire from "./messages";
+import { roomDrops } from "./schema";
 
 const SAVES = { autoSave: true };
 const closingOf = (lane) => new Promise((resolve) => lane.onClose(({ code }) => resolve(code)));
@@ -128,8 +130,10 @@ test("texts that wait for a stalled sender hold up no other look-up", async () =
   expect(await clock.run(blue.api.text(roomId, id, 0), 1000)).toBe("hello");
 });
 
-test("an item that failed at its sender follows by itself once Retry brings it", async () => {
-  const { world, clock, host } = await openRoom();
+/** A drop of three, whose last file is gone from its sender's disk before its turn. */
+async function withFailedItem() {
+  const scene = await openRoom();
+  const { world, clock, host } = scene;
   const blue = await world.member("Blue phone", host.link);
   const red = await world.member("Red phone", host.link, SAVES);
   const { disk } = blue.device;
@@ -140,9 +144,73 @@ test("an item that failed at its sender follows by itself once Retry brings it",
   const id = await blue.drop("/a.mp4", "/b.mp4", "/c.txt");
   await clock.run(blue.device.engine.context.platform.files.remove("/c.txt"));
   expect(await red.device.ended()).toMatchObject({ errorCode: "items-failed" });
+  return { ...scene, blue, red, id };
+}
 
-  disk.put("/c.txt", "late");
+test("an item that failed at its sender follows by itself once Retry brings it", async () => {
+  const { blue, red, id } = await withFailedItem();
+  blue.device.disk.put("/c.txt", "late");
   await blue.device.api.transfers.retry((await blue.device.ended()).id);
   await red.sees(id, { saveStatus: "saved", savedCount: 3 });
   expect(Object.keys(hashesIn(red.device))).toEqual(["a.mp4", "b.mp4", "c.txt"]);
+});
+
+test("a drop with an item that failed at its sender is incomplete until that is withdrawn", async () => {
+  const { world, clock, host, red, roomId, id } = await withFailedItem();
+  const late = await world.member("Late phone", host.link, SAVES);
+  await clock.advance(10_000);
+  const views = () => [host, red, late].map(({ drops }) => drops.get(id));
+  expect(views()).toMatchObject(Array(3).fill({ saveStatus: "incomplete", failed: [2] }));
+  await clock.run(host.api.withdraw(roomId, id, [2]));
+  await clock.advance(1000);
+  expect(views()).toMatchObject(Array(3).fill({ saveStatus: "saved", failed: [] }));
+});
+
+test("a post from a host that does not name failed items is understood", async () => {
+  const { host } = await openRoom();
+  const id = await host.drop({ text: "hello" });
+  await host.sees(id);
+  const { failed, ...drop } = host.drops.get(id);
+  expect(parseInput(wire.Post.schema, { drop }, "post").drop.failed).toEqual([]);
+});
+
+test("a room takes no drop past its limit, and withdrawn ones count", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  await clock.run(host.api.withdraw(roomId, await host.drop({ text: "first" })));
+  await host.halt();
+  const { database } = host.device.storage;
+  const [withdrawn] = database.select().from(roomDrops).all();
+  for (let number = 2; number < ROOM_LIMITS.drops; number++) {
+    database
+      .insert(roomDrops)
+      .values({ ...withdrawn, id: `copy ${number}`, number })
+      .run();
+  }
+  await host.boot();
+  const blue = await world.member("Blue phone", host.link);
+  const last = await blue.drop({ text: "last" });
+  await host.sees(last, { status: "ready", number: ROOM_LIMITS.drops });
+
+  await clock.run(blue.api.withdraw(roomId, last));
+  for (const party of [host, blue]) {
+    await expect(party.drop({ text: "one more" })).rejects.toThrow("too-many-items");
+    expect(party.room.status).toBe("open");
+  }
+  expect(await host.api.feed(roomId)).toEqual([]);
+});
+
+test("no name in a QR session tells a guest of another, yet the host tells them apart", async () => {
+  const { world, clock, host, roomId } = await openRoom("qr");
+  for (const name of ["Phone", "Tablet"]) await world.member(name, host.link);
+  const guest = await world.member("Phone", host.link);
+  const id = await guest.drop({ text: "hello" });
+  const seenBy = async (party) => {
+    await clock.advance(1000);
+    return [...party.room.members.map(({ name }) => name), party.drops.get(id).senderName];
+  };
+  expect(await seenBy(host)).toEqual(["Host phone", "Phone", "Tablet", "Phone (2)", "Phone (2)"]);
+  expect(await seenBy(guest)).toEqual(["Host phone", "Phone", "Phone"]);
+  await guest.api.rename(roomId, "Tablet");
+  await host.api.rename(roomId, "Phone");
+  expect(await seenBy(guest)).toEqual(["Phone", "Tablet", "Tablet"]);
 });

@@ -23,6 +23,7 @@ export function dropOf(posted: Posted): Drop {
     title: titleOf(posted.preview),
     preview: posted.preview.map(feedItemOf),
     unavailable: fromRuns(posted.unavailable, posted.itemCount),
+    failed: fromRuns(posted.failed, posted.itemCount),
   };
 }
 

@@ -45,6 +45,8 @@ export interface Drop {
   thumbnailsUpTo: number;
   /** Indexes that cannot be saved: taken out, failed, or never whole in an abandoned drop. */
   unavailable: number[];
+  /** Those of them that failed on their way to the host. Their sender may retry. */
+  failed: number[];
 }
 
 /** `verifying` shows the six-digit code. `lost` has stopped retrying until the user asks. */

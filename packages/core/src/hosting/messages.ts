@@ -72,6 +72,8 @@ const PostedSchema = v.object({
   preview: list(PreviewSchema, PREVIEW_ITEMS),
   thumbnailsUpTo: CountSchema,
   unavailable: RunsSchema,
+  /** Release 0.1.0 leaves it out. */
+  failed: v.optional(RunsSchema, []),
 });
 export type Posted = v.InferOutput<typeof PostedSchema>;
 

@@ -3,7 +3,7 @@ import { cleanName } from "../channel/identity";
 import type { EngineContext } from "../engine-context";
 import { Failure } from "../failure";
 import type { Cancel } from "../ports/clock";
-import type { TransferRecord } from "../transfer/transfer-record";
+import { canPause, type TransferRecord } from "../transfer/transfer-record";
 import { Emitter } from "../util/emitter";
 import { ignore } from "../util/ignore";
 import type { RoomEvent, RoomsApi } from "./api";
@@ -59,14 +59,17 @@ export function createRooms(context: EngineContext, page: GuestPage): Rooms {
     const { row } = record;
     // Whoever takes it up claims it again, with its items.
     const released = context.ledger.release(record);
+    const goOn = () => {
+      const room = joining.list().find(({ id }) => row.offerId.startsWith(scopeOf("member", id)));
+      // Only a member can start a transfer again: the host has no way to call them.
+      if (!room) throw new Failure("unreachable");
+      room.retry(row.id);
+    };
     record.controls = {
       cancel: () => void released.then(() => giveUp(context, row, "cancelled")).catch(ignore),
-      retry() {
-        const room = joining.list().find(({ id }) => row.offerId.startsWith(scopeOf("member", id)));
-        // Only a member can start a transfer again: the host has no way to call them.
-        if (!room) throw new Failure("unreachable");
-        room.retry(row.id);
-      },
+      retry: goOn,
+      pause: () => canPause(row) && record.apply({ type: "pause" }),
+      resume: () => row.status === "paused" && goOn(),
     };
   };
   Object.assign(context.ledger.revivers, { room: revive, qr: revive });

@@ -99,9 +99,10 @@ export const roomSaves = sqliteTable(
     roomId: text("room_id").notNull(),
     dropId: text("drop_id").notNull(),
     indexes: runs("indexes"),
-    /** Those that were in Files when it last ended, and their size. */
-    saved: runs("saved"),
-    savedBytes: integer("saved_bytes").notNull(),
+    /** Those that had arrived when it last ended, even if they were deleted since. */
+    delivered: runs("saved"),
+    /** Those that are empty folders, which Files does not list. */
+    folders: runs("folders").default([]),
   },
   (table) => [index("room_saves_by_room").on(table.roomId)],
 );

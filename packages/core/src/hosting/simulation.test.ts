@@ -25,6 +25,7 @@ const steps = fc.record({
   kind: fc.constantFrom(
     ...["drop", "drop", "drop", "reset", "cut", "flip", "linkDown", "longAbsence", "fillDisk"],
     ...["restart", "kill", "kill", "crash", "crash", "withdraw", "cancel", "changeSource", "wait"],
+    ...["pause", "pause", "resume"],
   ),
 });
 const scenarios = fc.record({
@@ -131,6 +132,7 @@ class Run {
       await device.api.transfers.cancel(any(device.transfers).id);
       this.mayBeCutShort = true;
     }
+    if (kind === "pause" || kind === "resume") await this.pressOnAll(party, kind);
     if (["restart", "kill", "crash"].includes(kind)) {
       if (kind === "restart") await party.halt();
       else device.kill();
@@ -141,10 +143,15 @@ class Run {
     for (const each of this.parties) this.filesOf(each);
   }
 
+  async pressOnAll({ device }, action) {
+    for (const { id } of device.transfers) await device.api.transfers[action](id);
+  }
+
   /** Faults stop, and the members retry what a full disk or a changing source made fail. */
   async finish() {
     this.oneShot = undefined;
     for (const { device } of this.parties) device.disk.capacity = Number.POSITIVE_INFINITY;
+    for (const party of this.parties) await this.pressOnAll(party, "resume");
     await this.settle();
     for (const direction of ["out", "in"]) {
       for (const { device } of this.parties.slice(1)) {

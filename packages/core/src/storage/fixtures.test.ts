@@ -24,6 +24,21 @@ test("today's format has a fixture", () => {
   expect(fixtures.map(({ stored }) => stored.phone.version)).toContain(MIGRATIONS.length);
 });
 
+test("a save of format 1 learns which of its drop's items are empty folders", () => {
+  const connection = new DatabaseSync(":memory:");
+  for (const step of MIGRATIONS[0]) connection.exec(step);
+  connection.exec(`insert into room_saves values
+    ('some', 'room', 'drop', '[[2,2],[7,3]]', '[[2,2]]', 5), ('cleared', 'room', 'drop', '[[0,2]]', '[]', 0)`);
+  const addItem = connection.prepare(`insert into transfer_items
+    (transfer_id, position, type, relative_path, size_bytes, modified_at) values ('some', ?, ?, 'a', 0, 0)`);
+  for (const item of ["file", "folder", "folder", "file", "folder"].entries()) addItem.run(...item);
+  for (const step of MIGRATIONS[1]) connection.exec(step);
+  expect(connection.prepare("select saved, folders from room_saves").all()).toEqual([
+    { saved: "[[2,2]]", folders: "[[3,1],[7,1],[9,1]]" },
+    { saved: "[]", folders: "[]" },
+  ]);
+});
+
 describe.each(fixtures)("$name", ({ stored }) => {
   test("the migrations that made it are unchanged", () => {
     const connection = new DatabaseSync(":memory:");

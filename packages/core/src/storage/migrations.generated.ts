@@ -19,5 +19,10 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `transfers` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`offer_id` text NOT NULL,\n\t`direction` text NOT NULL,\n\t`peer_id` text NOT NULL,\n\t`peer_name` text NOT NULL,\n\t`peer_platform` text NOT NULL,\n\t`mode` text NOT NULL,\n\t`status` text NOT NULL,\n\t`title` text DEFAULT '' NOT NULL,\n\t`item_count` integer DEFAULT 0 NOT NULL,\n\t`done_count` integer DEFAULT 0 NOT NULL,\n\t`failed_count` integer DEFAULT 0 NOT NULL,\n\t`total_bytes` integer DEFAULT 0 NOT NULL,\n\t`sent_bytes` integer DEFAULT 0 NOT NULL,\n\t`started_at` integer NOT NULL,\n\t`accepted_at` integer,\n\t`ended_at` integer,\n\t`error_code` text,\n\t`error_detail` text,\n\t`digest` text,\n\t`selection` text,\n\t`inbox` text,\n\t`attempt` integer DEFAULT 0 NOT NULL,\n\t`pause_turn` integer DEFAULT 0 NOT NULL,\n\t`owes_ending` integer DEFAULT false NOT NULL,\n\t`owner` text,\n\t`cleared` integer DEFAULT false NOT NULL\n);",
     "CREATE INDEX `transfers_by_start` ON `transfers` (`started_at`);",
     "CREATE UNIQUE INDEX `transfers_by_offer` ON `transfers` (`peer_id`,`offer_id`,`direction`);"
+  ],
+  [
+    "ALTER TABLE `room_saves` ADD `folders` text DEFAULT '[]' NOT NULL;",
+    "ALTER TABLE `room_saves` DROP COLUMN `saved_bytes`;",
+    "UPDATE `room_saves` SET `folders` = (\n\tSELECT json_group_array(json_array(item_index, 1)) FROM (\n\t\tSELECT first_index + position - first_position AS item_index\n\t\tFROM (\n\t\t\tSELECT value ->> 0 AS first_index, value ->> 1 AS length,\n\t\t\t\tsum(value ->> 1) OVER (ORDER BY key) - (value ->> 1) AS first_position\n\t\t\tFROM json_each(room_saves.indexes)\n\t\t)\n\t\tJOIN transfer_items ON position BETWEEN first_position AND first_position + length - 1\n\t\tWHERE transfer_items.transfer_id = room_saves.transfer_id AND type = 'folder'\n\t\tORDER BY item_index\n\t)\n);"
   ]
 ];

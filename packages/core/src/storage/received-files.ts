@@ -1,9 +1,11 @@
-import { sql } from "drizzle-orm";
+import { between, sql } from "drizzle-orm";
 import type { Database } from "../ports/platform";
 import { kindOf } from "../transfer/item-kind";
 import { baseName } from "../transfer/paths";
 import { foldText } from "../util/fold-text";
+import { itemId, itemIndex } from "../util/ids";
 import { jsonRows } from "./database";
+import { receivedFiles } from "./schema";
 
 export interface NewReceivedFile {
   id: string;
@@ -45,4 +47,14 @@ export function addReceivedFiles(
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
       value ->> 6, value ->> 7, value ->> 8, value ->> 9, ${transferId}, ${senderName}, ${receivedAt}
     from ${jsonRows(rows)}`);
+}
+
+/** What is still listed of an incoming transfer. Its ids are a range of the primary key. */
+export function filesBroughtBy(database: Database, transferId: string, itemCount: number) {
+  const { id, relativePath, sizeBytes, isPrivate } = receivedFiles;
+  return database
+    .select({ position: sql`${id}`.mapWith(itemIndex), relativePath, sizeBytes, isPrivate })
+    .from(receivedFiles)
+    .where(between(id, itemId(transferId, 0), itemId(transferId, itemCount - 1)))
+    .all();
 }

@@ -1,4 +1,4 @@
-import { and, asc, between, eq, sql } from "drizzle-orm";
+import { and, asc, between, eq, type SQL, sql } from "drizzle-orm";
 import type { Page } from "../api/transfers";
 import type { Database } from "../ports/platform";
 import type { RootNames } from "../transfer/inbox-placer";
@@ -89,10 +89,18 @@ export function selectItems(
 
 /** The positions of a transfer's items whose files were made private. */
 export function hiddenPositions(database: Database, transferId: string): number[] {
+  return positionsWhere(database, transferId, eq(transferItems.hidden, true));
+}
+
+export function donePositions(database: Database, transferId: string): number[] {
+  return positionsWhere(database, transferId, eq(transferItems.status, "done"));
+}
+
+function positionsWhere(database: Database, transferId: string, condition: SQL): number[] {
   return database
     .select({ position: transferItems.position })
     .from(transferItems)
-    .where(and(eq(transferItems.transferId, transferId), eq(transferItems.hidden, true)))
+    .where(and(eq(transferItems.transferId, transferId), condition))
     .all()
     .map(({ position }) => position);
 }

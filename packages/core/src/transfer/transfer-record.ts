@@ -27,10 +27,15 @@ export interface TransferControls {
   retry?(): void;
 }
 
+/** In a room only a member's saves can wait: others may be reading an upload as it arrives. */
+export function canPause({ mode, direction, offerId }: TransferRow): boolean {
+  return mode === "nearby" || (direction === "in" && offerId.startsWith("member/"));
+}
+
 export function snapshotOf(row: TransferRow): Transfer {
   const { offerId, digest, selection, attempt, pauseTurn, owesEnding, owner, cleared, ...shown } =
     row;
-  return { ...shown, canRetry: canRetry(row) && !cleared };
+  return { ...shown, canRetry: canRetry(row) && !cleared, canPause: canPause(row) };
 }
 
 /** A transfer that this process runs: its History row, its items, and their events. */

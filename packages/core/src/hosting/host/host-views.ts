@@ -1,9 +1,13 @@
 import { itemId } from "../../util/ids";
 import type { RoomDrop, RoomItem } from "../api";
+import type { Drop } from "../feed";
 import { dropOf, feedItemOf } from "../feed-items";
 import type { HostedDrop } from "./hosted-drop";
 
-const SAVE_STATUS = { arriving: "saving", ready: "saved", abandoned: "partial" } as const;
+function saveStatusOf({ status, failed }: Drop): RoomDrop["saveStatus"] {
+  if (status === "arriving") return "saving";
+  return status === "ready" && failed.length === 0 ? "saved" : "incomplete";
+}
 
 /** Whatever reaches the host is in its Files, so for the host arriving and saving are one. */
 export function hostsDropView(hosted: HostedDrop): RoomDrop {
@@ -12,9 +16,10 @@ export function hostsDropView(hosted: HostedDrop): RoomDrop {
   return {
     ...drop,
     mine: isOwn,
-    saveStatus: isOwn ? "unsaved" : SAVE_STATUS[drop.status],
+    saveStatus: isOwn ? "unsaved" : saveStatusOf(drop),
     savedCount: record?.row.doneCount ?? items.filter((item) => item.status === "done").length,
     savedBytes: isOwn ? 0 : drop.arrivedBytes,
+    fetched: !isOwn && drop.status !== "arriving",
     errorCode: null,
     transferId: hosted.row.transferId,
   };

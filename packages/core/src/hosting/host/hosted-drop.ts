@@ -86,6 +86,9 @@ export class HostedDrop {
   private summarise(): Posted {
     const { id, number, senderId, senderName, createdAt, items } = this.row;
     const unavailable = items.filter((item) => this.faultOf(item)).map((item) => item.index);
+    const failed = unavailable.filter(
+      (index) => items[index]?.status === "failed" && !this.withdrawnItems.has(index),
+    );
     const totalBytes = totalSize(items);
     const arrivedBytes = items.reduce((sum, item) => sum + item.bytesDone, 0);
     let status: DropStatus = items.some((item) => this.isStalled(item)) ? "abandoned" : "ready";
@@ -104,6 +107,7 @@ export class HostedDrop {
       thumbnailsUpTo: 0,
       // Those that do not fit are still refused when asked for.
       unavailable: toRuns(unavailable).slice(0, ROOM_LIMITS.runs),
+      failed: toRuns(failed).slice(0, ROOM_LIMITS.runs),
     };
   }
 }

@@ -75,6 +75,8 @@ export interface Job {
    */
   finished: Promise<void>;
   cancel(): void;
+  /** Ends it with `connection-lost`, after which the host takes the same id again. */
+  interrupt(): void;
 }
 
 /** One member of one room or QR session. It stores nothing, and connects when created. */

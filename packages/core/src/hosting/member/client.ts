@@ -124,11 +124,11 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
         chunkBytes: pace().chunkBytes,
         onChange: (item) => job.onItem?.(item),
       });
-      const { finished, cancel } = jobs.add(
+      const { finished, ...controls } = jobs.add(
         () => "upload",
         (attempt) => upload(attempt, job, sender),
       );
-      return { cancel, finished: finished.finally(() => sender.dispose()) };
+      return { ...controls, finished: finished.finally(() => sender.dispose()) };
     },
 
     download(job) {
@@ -140,11 +140,11 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
         onChange: (item) => job.onItem?.(item),
       });
       const size = totalSize(items) > CHUNK_BYTES ? "large" : "small";
-      const { finished, cancel } = jobs.add(
+      const { finished, ...controls } = jobs.add(
         () => (feed.get(dropId)?.status === "arriving" ? "arriving" : size),
         (attempt) => download(attempt, { ...job, id }, receiver),
       );
-      return { cancel, finished: finished.finally(() => receiver.dispose()) };
+      return { ...controls, finished: finished.finally(() => receiver.dispose()) };
     },
   };
 }

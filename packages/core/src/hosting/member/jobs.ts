@@ -1,6 +1,6 @@
 import type { Channel } from "../../channel/channel";
 import type { Lane } from "../../channel/lane";
-import { Failure, toFailure } from "../../failure";
+import { Failure, type FailureCode, toFailure } from "../../failure";
 import type { Job } from "./client-types";
 
 /**
@@ -40,7 +40,7 @@ export class Jobs {
     poolOf: () => Pool,
     run: (attempt: Attempt) => Promise<T>,
   ): Omit<Job, "finished"> & { finished: Promise<T> } {
-    let cancel = () => {};
+    let stop = (_: FailureCode) => {};
     const finished = new Promise<T>((resolve, reject) => {
       const entry: Entry = {
         poolOf,
@@ -49,11 +49,11 @@ export class Jobs {
         failure: this.ending,
         run: (attempt) => run(attempt).then(resolve),
       };
-      cancel = () => this.abort(entry, new Failure("cancelled"));
+      stop = (code) => this.abort(entry, new Failure(code));
       this.queue(entry);
       this.pump();
     });
-    return { finished, cancel };
+    return { finished, cancel: () => stop("cancelled"), interrupt: () => stop("connection-lost") };
   }
 
   open(channel: Channel): void {

@@ -23,7 +23,9 @@ import { SentDrops } from "./sent-drops";
 
 /** Cut short by a restart or by the host's absence, and so taken up again unasked. */
 const isInterrupted = (row: TransferRow) =>
-  !hasEnded(row.status) || (row.status === "failed" && row.errorCode === "unreachable");
+  row.status === "failed"
+    ? row.errorCode === "unreachable"
+    : row.status !== "paused" && !hasEnded(row.status);
 
 /** A room or QR session that this app has joined. */
 export class JoinedRoom implements OpenRoom {
@@ -33,7 +35,7 @@ export class JoinedRoom implements OpenRoom {
   private readonly saves: Saves;
   private readonly sent: SentDrops;
   private readonly hidden: PrivateItems;
-  private readonly stopWatching: Cancel;
+  private readonly watchers: Cancel[];
   private readonly news: Batch<string>;
   private status: ClientState["status"] = "connecting";
   private isLeaving = false;
@@ -54,10 +56,17 @@ export class JoinedRoom implements OpenRoom {
     this.saves = new Saves(context, this.transfers);
     this.sent = new SentDrops(context, this.transfers);
     this.hidden = new PrivateItems(context.platform.database, this.saves, this.sent);
-    this.stopWatching = context.departures.subscribe(() => {
-      this.hidden.forget();
-      for (const dropId of this.drops.keys()) this.news.add(dropId);
-    });
+    this.watchers = [
+      context.departures.subscribe((file) => {
+        this.saves.fileLeft(file.id);
+        this.hidden.forget();
+        for (const dropId of this.drops.keys()) this.news.add(dropId);
+      }),
+      context.events.subscribe((event) => {
+        const dropId = event.type === "transfer" && this.saves.transferChanged(event.transfer.id);
+        if (dropId && this.drops.has(dropId)) this.news.add(dropId);
+      }),
+    ];
     client.subscribe((event) => {
       if (event.type === "state") this.follow(event.state);
       else this.takeFeed(event.changed, event.removed);
@@ -114,7 +123,9 @@ export class JoinedRoom implements OpenRoom {
   async saveAll(): Promise<void> {
     for (const { id } of this.client.feed()) {
       // A drop may be withdrawn while the ones before it are looked at.
-      await this.save(id).catch((failure: Failure) => {
+      const drop = this.drops.get(id);
+      if (!drop || this.isMine(drop)) continue;
+      await this.saves.saveRest(drop).catch((failure: Failure) => {
         if (failure.code !== "withdrawn") throw failure;
       });
     }
@@ -126,7 +137,7 @@ export class JoinedRoom implements OpenRoom {
     this.emit({ type: "room", room: this.view() });
   }
 
-  /** For the Retry button of a row in History. */
+  /** For the Retry and Resume buttons of a row in History. */
   retry(transferId: string): void {
     this.client.reconnect();
     this.resumeWhere((row) => row.id === transferId);
@@ -229,7 +240,6 @@ export class JoinedRoom implements OpenRoom {
 
   private async wrapUp(errorCode: FailureCode | null): Promise<void> {
     const { context, store, transfers } = this;
-    this.stopWatching();
     await Promise.all([this.saves.idle(), this.sent.idle()]);
     await transfers.idle();
     this.news.stop();
@@ -238,6 +248,7 @@ export class JoinedRoom implements OpenRoom {
       if (reason) await giveUpAll(context, transfers.scope, reason);
       store.putAway(reason);
     } finally {
+      for (const stopWatching of this.watchers) stopWatching();
       this.emit({ type: "room", room: this.view() });
     }
   }

@@ -2,7 +2,7 @@ import type { DeviceLabel } from "../../api/devices";
 import type { EngineContext } from "../../engine-context";
 import { Failure, toFailure } from "../../failure";
 import type { Item } from "../../transfer/item";
-import type { TransferRecord, TransferRow } from "../../transfer/transfer-record";
+import { canPause, type TransferRecord, type TransferRow } from "../../transfer/transfer-record";
 import { ignore } from "../../util/ignore";
 import type { Drop } from "../feed";
 import { endingFor, endingOf, endRecord, scopeOf } from "../records";
@@ -71,6 +71,7 @@ export class MemberTransfers {
   async reopen(row: TransferRow): Promise<TransferRecord> {
     const record = this.context.ledger.claim(row.id);
     await record.loadItems();
+    record.apply({ type: "unpause", isConnected: false });
     record.apply({ type: "interrupt" });
     if (!record.apply({ type: "retry" })) return record;
     for (const item of record.items.filter(({ status }) => status === "failed")) {
@@ -83,14 +84,23 @@ export class MemberTransfers {
   run(record: TransferRecord, dropId: string, work: Work): void {
     let job: Job | undefined;
     let reason: Failure | undefined;
+    let isPausing = false;
     const abort = (failure: Failure) => {
       reason ??= failure;
       job?.cancel();
     };
-    const perform = async () => {
+    const perform = async (): Promise<void> => {
       job = await work.start();
       if (reason) job.cancel();
-      await job.finished;
+      else if (isPausing) job.interrupt();
+      try {
+        await job.finished;
+      } catch (error) {
+        if (reason || !isPausing || record.row.status === "paused") throw error;
+        // It was resumed before its files were closed.
+        isPausing = false;
+        return perform();
+      }
     };
     const ended = perform()
       .catch((error) => reason ?? toFailure(error))
@@ -98,6 +108,14 @@ export class MemberTransfers {
       .catch(ignore)
       .then(() => this.onChange(dropId));
     record.controls = { cancel: () => abort(new Failure("cancelled")) };
+    if (canPause(record.row)) {
+      record.controls.pause = () => {
+        if (!record.apply({ type: "pause" })) return;
+        isPausing = true;
+        job?.interrupt();
+      };
+      record.controls.resume = () => record.apply({ type: "unpause", isConnected: false });
+    }
     this.running.set(record, { abort, ended });
     this.onChange(dropId);
   }
@@ -136,7 +154,7 @@ export class MemberTransfers {
       failure = toFailure(error);
     }
     const ending = failure ? endingFor(failure, record) : endingOf(record.items);
-    // Only a stop ends a job with this code, and the next run takes it up again.
+    // Only a stop or a pause ends a job with this code, and either leaves it to be taken up again.
     const isStop = failure?.code === "connection-lost";
     await endRecord(this.context, record, isStop ? { type: "interrupt" } : ending);
     this.running.delete(record);

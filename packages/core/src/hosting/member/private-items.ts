@@ -5,7 +5,7 @@ import type { SentDrops } from "./sent-drops";
 
 /** The items of a room that this device's user has put in the Private Folder. */
 export class PrivateItems {
-  private readonly byDrop = new Map<string, Set<number>>();
+  private readonly byDrop = new Map<string, { hidden: Set<number>; saveCount: number }>();
 
   constructor(
     private readonly database: Database,
@@ -14,9 +14,12 @@ export class PrivateItems {
   ) {}
 
   of(dropId: string): Set<number> {
-    const known = this.byDrop.get(dropId) ?? this.read(dropId);
-    this.byDrop.set(dropId, known);
-    return known;
+    const saveCount = this.saves.of(dropId).length;
+    const known = this.byDrop.get(dropId);
+    if (known?.saveCount === saveCount) return known.hidden;
+    const hidden = this.read(dropId);
+    this.byDrop.set(dropId, { hidden, saveCount });
+    return hidden;
   }
 
   forget(): void {
@@ -26,10 +29,17 @@ export class PrivateItems {
   private read(dropId: string): Set<number> {
     const upload = this.sent.rowOf(dropId);
     if (upload) return new Set(hiddenPositions(this.database, upload.id));
-    return new Set(
-      this.saves.of(dropId).flatMap(({ row, indexes }) => {
-        return hiddenPositions(this.database, row.transferId).flatMap((at) => indexes[at] ?? []);
-      }),
-    );
+    const hidden = new Set<number>();
+    for (const save of this.saves.of(dropId)) {
+      const { row, indexes, transfer } = save;
+      // An item that was deleted and saved again is an ordinary file.
+      for (const index of indexes) hidden.delete(index);
+      // Clear History takes the marks with it.
+      const marked = transfer?.cleared
+        ? save.files().flatMap(({ index, isPrivate }) => (isPrivate ? index : []))
+        : hiddenPositions(this.database, row.transferId).flatMap((at) => indexes[at] ?? []);
+      for (const index of marked) hidden.add(index);
+    }
+    return hidden;
   }
 }

@@ -4,31 +4,20 @@ import { Failure, toFailure } from "../../failure";
 import { inTransaction } from "../../storage/database";
 import { rootNamesOf } from "../../storage/transfer-items";
 import { InboxSink } from "../../transfer/inbox-sink";
-import { totalSize } from "../../transfer/item";
 import { isOver } from "../../transfer/ledger";
 import type { TransferRecord, TransferRow } from "../../transfer/transfer-record";
-import { newId } from "../../util/ids";
+import { itemId, itemIndex, newId } from "../../util/ids";
 import type { Drop, FeedItem } from "../feed";
 import { pickItems, withLivePairs } from "../feed-items";
-import { fromRuns, toRuns } from "../runs";
+import { toRuns } from "../runs";
 import { roomSaves } from "../schema";
 import type { MemberTransfers } from "./member-transfers";
-
-type SaveRow = typeof roomSaves.$inferSelect;
-
-/** One incoming transfer, of some items of one drop. */
-export interface Save {
-  row: SaveRow;
-  indexes: number[];
-  /** The record's own row while it runs, and its last state after. */
-  transfer: TransferRow | undefined;
-  /** Set while it runs. */
-  record: TransferRecord | undefined;
-}
+import { Save } from "./save";
 
 /** What a member has saved of a room, and is saving. No item is fetched twice. */
 export class Saves {
   private readonly byDrop = new Map<string, Save[]>();
+  private readonly byTransfer = new Map<string, Save>();
   /** Decisions about one drop are made one at a time, so that two taps start one save. */
   private readonly turns = new Map<string, Promise<void>>();
 
@@ -36,9 +25,10 @@ export class Saves {
     private readonly context: EngineContext,
     private readonly transfers: MemberTransfers,
   ) {
-    const query = context.platform.database.select().from(roomSaves);
+    const { database } = context.platform;
+    const query = database.select().from(roomSaves);
     for (const row of query.where(eq(roomSaves.roomId, transfers.roomId)).all()) {
-      this.adopt(row, context.ledger.get(row.transferId));
+      this.adopt(new Save(database, row, context.ledger.get(row.transferId)));
     }
   }
 
@@ -48,24 +38,19 @@ export class Saves {
 
   /** Saves those of `chosen`, or of all, that are not saved or being saved. */
   save(drop: Drop, chosen?: number[]): Promise<void> {
-    return this.inTurn(drop.id, async () => {
-      const items = await this.transfers.client.items(drop.id);
-      const wanted = availableOf(drop, chosen ? withLivePairs(items, chosen) : [...items.keys()]);
-      for (const save of this.of(drop.id)) for (const index of savedIn(save)) wanted.delete(index);
-      for (const save of this.of(drop.id)) {
-        const covered = save.indexes.filter((index) => wanted.has(index));
-        if (covered.length === 0 || !(await this.resume(save))) continue;
-        for (const index of covered) wanted.delete(index);
-      }
-      await this.begin(drop, items, wanted);
-    });
+    return this.fetch(drop, chosen, (save) => save.kept);
   }
 
-  /** Saves what no save has ever covered, so that one that the user cancelled stays cancelled. */
+  /** The same for all of a drop, but for what the user has deleted. */
+  saveRest(drop: Drop): Promise<void> {
+    return this.fetch(drop, undefined, (save) => save.delivered);
+  }
+
+  /** Saves what no save has ever covered, so that nothing cancelled or deleted comes back. */
   saveNew(drop: Drop): Promise<void> {
     return this.inTurn(drop.id, async () => {
       const saves = this.of(drop.id);
-      if (saves.reduce((sum, save) => sum + save.indexes.length, 0) >= drop.itemCount) return;
+      if (saves.some((save) => save.indexes.length === drop.itemCount)) return;
       const wanted = availableOf(drop, [...Array(drop.itemCount).keys()]);
       for (const save of saves) for (const index of save.indexes) wanted.delete(index);
       if (wanted.size > 0)
@@ -86,6 +71,27 @@ export class Saves {
     return [...this.byDrop.keys()];
   }
 
+  /** Follows a file that was deleted or made private. */
+  fileLeft(fileId: string): void {
+    const position = itemIndex(fileId);
+    for (const [transferId, save] of this.byTransfer) {
+      if (itemId(transferId, position) === fileId) save.recheck();
+    }
+  }
+
+  /** Follows what the user did in History to a save that does not run. Returns its drop's id. */
+  transferChanged(transferId: string): string | undefined {
+    const save = this.byTransfer.get(transferId);
+    if (!save || save.record) return undefined;
+    save.transfer = this.context.ledger.get(transferId);
+    try {
+      if (save.transfer && isOver(save.transfer)) save.storeDelivered();
+    } catch {
+      // On a full disk, Files still says what is saved.
+    }
+    return save.row.dropId;
+  }
+
   /** Resolves once no decision is under way. */
   async idle(): Promise<void> {
     await Promise.all(this.turns.values());
@@ -100,10 +106,31 @@ export class Saves {
     return decided;
   }
 
-  private adopt(row: SaveRow, transfer: TransferRow | undefined): Save {
-    const indexes = fromRuns(row.indexes, Number.POSITIVE_INFINITY);
-    const save = { row, indexes, transfer, record: undefined };
-    this.byDrop.set(row.dropId, [...this.of(row.dropId), save]);
+  private fetch(
+    drop: Drop,
+    chosen: number[] | undefined,
+    skippedOf: (save: Save) => Iterable<number>,
+  ): Promise<void> {
+    return this.inTurn(drop.id, async () => {
+      const items = await this.transfers.client.items(drop.id);
+      const wanted = availableOf(drop, chosen ? withLivePairs(items, chosen) : [...items.keys()]);
+      const saves = this.of(drop.id);
+      for (const save of saves) for (const index of skippedOf(save)) wanted.delete(index);
+      for (const save of saves) {
+        const owed = save.indexes.filter(
+          (index) => wanted.has(index) && !save.delivered.has(index),
+        );
+        if (owed.length === 0 || !(await this.resume(save))) continue;
+        for (const index of owed) wanted.delete(index);
+      }
+      await this.begin(drop, items, wanted);
+    });
+  }
+
+  private adopt(save: Save): Save {
+    const { dropId, transferId } = save.row;
+    this.byDrop.set(dropId, [...this.of(dropId), save]);
+    this.byTransfer.set(transferId, save);
     return save;
   }
 
@@ -113,32 +140,45 @@ export class Saves {
     const { database } = platform;
     const indexes = [...wanted].sort((a, b) => a - b);
     const record = this.transfers.create("in", drop, newId(crypto));
-    const { roomId } = this.transfers;
-    const row = { transferId: record.id, roomId, dropId: drop.id, saved: [], savedBytes: 0 };
+    const row = {
+      transferId: record.id,
+      roomId: this.transfers.roomId,
+      dropId: drop.id,
+      indexes: toRuns(indexes),
+      delivered: [],
+      folders: toRuns(indexes.filter((index) => items[index]?.type === "folder")),
+    };
     await this.transfers.prepare(record, async () => {
       await record.setItems(pickItems(items, indexes));
       record.save();
       inTransaction(database, () => {
-        database
-          .insert(roomSaves)
-          .values({ ...row, indexes: toRuns(indexes) })
-          .run();
-        this.keepFolders(drop.id, record);
+        database.insert(roomSaves).values(row).run();
+        const roots = rootNamesOf(database, record.id);
+        for (const [name, savedAs] of this.foldersOf(drop.id, items, record))
+          roots.set(name, savedAs);
       });
     });
-    this.run(this.adopt({ ...row, indexes: toRuns(indexes) }, record.row), record);
+    this.run(this.adopt(Save.fresh(database, row, record.row)), record);
   }
 
-  /** Items of one folder land in one folder, however many saves it takes. */
-  private keepFolders(dropId: string, record: TransferRecord): void {
+  /** What earlier saves called the top folders, so that items of one folder land in one folder. */
+  private foldersOf(dropId: string, items: FeedItem[], record: TransferRecord) {
     const { database } = this.context.platform;
-    for (const { row, transfer } of this.of(dropId)) {
-      if (transfer?.inbox !== record.row.inbox) continue;
-      for (const name of new Set(record.items.map(({ path }) => path.split("/", 1)[0] ?? ""))) {
-        const savedAs = rootNamesOf(database, row.transferId).get(name);
-        if (savedAs) rootNamesOf(database, record.id).set(name, savedAs);
+    const names = new Set(record.items.flatMap(({ path }) => topFolderOf(path) ?? []));
+    const folders = new Map<string, string>();
+    for (const save of this.of(dropId)) {
+      if (save.transfer?.inbox !== record.row.inbox || names.size === 0) continue;
+      // After Clear History, only the saved files still tell.
+      for (const { index, relativePath } of save.transfer.cleared ? save.files() : []) {
+        const [name, savedAs] = [items[index]?.path ?? "", relativePath].map(topFolderOf);
+        if (name && savedAs && names.has(name)) folders.set(name, savedAs);
+      }
+      for (const name of names) {
+        const savedAs = rootNamesOf(database, save.row.transferId).get(name);
+        if (savedAs) folders.set(name, savedAs);
       }
     }
+    return folders;
   }
 
   /** False if it is over for good. */
@@ -166,19 +206,13 @@ export class Saves {
           indexes: save.indexes,
           items: record.items,
           sink: new InboxSink(context, record),
-          onItem: (item) => transfers.itemChanged(record, dropId, item),
+          onItem(item) {
+            save.itemChanged(item);
+            transfers.itemChanged(record, dropId, item);
+          },
         });
       },
-      onEnd: () => {
-        const saved = toRuns(savedIn(save));
-        const savedBytes = totalSize(record.items.filter((item) => item.status === "done"));
-        Object.assign(save.row, { saved, savedBytes });
-        const { database } = context.platform;
-        const isIt = eq(roomSaves.transferId, record.id);
-        inTransaction(database, () =>
-          database.update(roomSaves).set({ saved, savedBytes }).where(isIt).run(),
-        );
-      },
+      onEnd: () => save.storeDelivered(),
       onReleased: () => {
         save.record = undefined;
       },
@@ -186,10 +220,8 @@ export class Saves {
   }
 }
 
-/** The drop's indexes that this save has put in Files. */
-export function savedIn({ record, indexes, row }: Save): number[] {
-  if (!record) return fromRuns(row.saved, Number.POSITIVE_INFINITY);
-  return indexes.filter((_, at) => record.items[at]?.status === "done");
+function topFolderOf(path: string): string | undefined {
+  return path.includes("/") ? path.split("/", 1)[0] : undefined;
 }
 
 function availableOf(drop: Drop, indexes: number[]): Set<number> {
