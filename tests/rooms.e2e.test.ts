@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { expect } from "vitest";
 import { COMMAND, PHONE_RIG } from "./support/device.ts";
+import { dropWithFailure } from "./support/failed-drop.ts";
 import { hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
 import { canMakeDisks, canMakeNetworks } from "./support/machine.ts";
 import { test } from "./support/test.ts";
@@ -116,6 +117,49 @@ test.skipIf(!canMakeNetworks)(
     ]);
     await joining.printed(/Not sent in full:\s+"Kitchen laptop".*Not saved in full:\s+"Host"/s);
     expect(Object.keys(await hashTree(laptop.device.inbox))).not.toContain("Host/film.mp4");
+  },
+);
+
+test("everyone is told of an item that failed at its sender, also in the closing list", async ({
+  lab,
+}) => {
+  const hosting = inRoom(lab.device("Host"), "host");
+  const link = await linkOf(hosting);
+  const sending = await dropWithFailure(lab, link);
+  const saving = inRoom(lab.device("Study computer"), "join", link);
+  await saving.next(SAVED);
+  for (const run of [hosting, sending, saving]) {
+    await run.printed(/1 item of "trip" .* never arrived/);
+    await run.next({ event: "drop", status: "ready", failedCount: 1 });
+  }
+  await hosting.kill("SIGINT");
+  expect(await saving.next({ event: "room", status: "ended" })).toMatchObject({ unsaved: 1 });
+  await saving.printed(/Not saved in full:\s+"trip" .* from Hall computer.*: 1 item never arrived/);
+  await sending.printed(/Not sent in full:\s+"trip" .*: 1 item never arrived/);
+});
+
+test.for([["room", "host"], ["share"]])(
+  "dfs %s and its member show a text as text, and harmless",
+  async (command, { lab }) => {
+    const start = (name, args, text) => {
+      const device = lab.device(name);
+      return device.run([...args, "--text", text, "--out", device.inbox], { json: false });
+    };
+    const hosting = start("Host", command, "Gate 4\n\x1b[2Jat noon");
+    const [link] = await hosting.printed(/http:\S+#\S+/);
+    const joining = start("Guest", ["room", "join", link], "Gate 5\n\x1b[2Jat noon");
+    for (const [run, sender] of [
+      [joining, "Host"],
+      [hosting, "Guest"],
+    ]) {
+      await run.printed(/^Gate \d\n\ufffd\[2Jat noon$/m);
+      await run.printed(new RegExp(`^Text from ${sender}.*:$`, "m"));
+      for (const who of ["You", sender]) {
+        const [line] = await run.printed(new RegExp(`^${who}.* shared .*`, "m"));
+        expect(line).toMatch(/ shared a text \(18 B\)$/);
+      }
+      expect(run.stdout + run.stderr).not.toContain("\x1b");
+    }
   },
 );
 

@@ -1,4 +1,5 @@
 import type { TransferItem } from "@dfs/core/api/transfers";
+import type { Drop } from "@dfs/core/hosting/feed";
 import { formatCount, formatSize } from "@dfs/view/format";
 
 /** `"a.jpg" (3.2 MB)`, or `"Holiday" (200 items, 600 MB)`. */
@@ -9,6 +10,12 @@ export function describeItems(items: {
 }): string {
   const count = items.itemCount === 1 ? "" : `${formatCount(items.itemCount, "item")}, `;
   return `${items.title ? `"${items.title}" ` : ""}(${count}${formatSize(items.totalBytes)})`;
+}
+
+/** The same, but a message is `a text (30 B)`: its sender never named a file. */
+export function describeDrop(drop: Drop): string {
+  const isText = drop.itemCount === 1 && drop.preview[0]?.type === "text";
+  return isText ? `a text (${formatSize(drop.totalBytes)})` : describeItems(drop);
 }
 
 /** Each file or folder that was saved under another name. A folder counts once, not for each file. */

@@ -1,6 +1,8 @@
 import { Failure } from "@dfs/core/failure";
+import type { RoomDrop } from "@dfs/core/hosting/api";
 import { parseRoomLink } from "@dfs/core/hosting/link";
-import { describeItems } from "../describe";
+import { formatCount } from "@dfs/view/format";
+import { describeDrop } from "../describe";
 import { EXIT, type ExitCode } from "../exit";
 import { toPicks } from "../picks";
 import { reportError } from "../report-error";
@@ -32,20 +34,11 @@ export async function joinRoom(
     output.event("joined", { roomId: room.id, hostName: room.hostName, inbox });
     output.note(`In the room of ${room.hostName}. Everything is saved in ${inbox}.`, "success");
 
-    const unsaved = new Map<string, string>();
-    const unsent = new Map<string, string>();
+    const drops = new Map<string, RoomDrop>();
     rooms.subscribe((event) => {
       if (event.type !== "room-feed") return;
-      for (const drop of event.changed) {
-        if (drop.mine || drop.saveStatus === "saved") unsaved.delete(drop.id);
-        else unsaved.set(drop.id, `${describeItems(drop)} from ${drop.senderName}`);
-        if (drop.mine && drop.status !== "ready") unsent.set(drop.id, describeItems(drop));
-        else unsent.delete(drop.id);
-      }
-      for (const dropId of event.removed) {
-        unsaved.delete(dropId);
-        unsent.delete(dropId);
-      }
+      for (const drop of event.changed) drops.set(drop.id, drop);
+      for (const dropId of event.removed) drops.delete(dropId);
     });
     await narrate(output, rooms, room);
     // Running the command again is how saves that failed, as on a full disk, are retried.
@@ -57,11 +50,14 @@ export async function joinRoom(
     for (const part of work) part.catch((error) => isNews(error) && reportError(output, error));
 
     const { errorCode } = await unlessInterrupted(shell, over);
-    const notSent = [...unsent.values(), ...(isOffered ? [] : ["What this command was to share"])];
-    const counts = { unsaved: unsaved.size, unsent: notSent.length };
+    const short = [...drops.values()].filter(isCutShort);
+    const unsaved = short.filter(({ mine }) => !mine).map(describeShortfall);
+    const unsent = short.filter(({ mine }) => mine).map(describeShortfall);
+    if (!isOffered) unsent.push("What this command was to share");
+    const counts = { unsaved: unsaved.length, unsent: unsent.length };
     output.event("room", { status: "ended", error: errorCode, ...counts });
-    output.list("Not sent in full:", notSent, "warning");
-    output.list("Not saved in full:", [...unsaved.values()], "warning");
+    output.list("Not sent in full:", unsent, "warning");
+    output.list("Not saved in full:", unsaved, "warning");
     if (errorCode !== "room-closed") throw new Failure(errorCode ?? "connection-lost");
     output.note("The host closed the room.");
     return EXIT.completed;
@@ -69,6 +65,17 @@ export async function joinRoom(
     if (error instanceof Interrupted) output.note("Stopped. Run the same command again to go on.");
     throw error;
   });
+}
+
+function isCutShort({ status, failed, mine, fetched, saveStatus }: RoomDrop): boolean {
+  if (saveStatus === "saved") return false;
+  return status !== "ready" || failed.length > 0 || !(mine || fetched);
+}
+
+function describeShortfall(drop: RoomDrop): string {
+  const { mine, senderName, failed } = drop;
+  const what = mine ? describeDrop(drop) : `${describeDrop(drop)} from ${senderName}`;
+  return failed.length > 0 ? `${what}: ${formatCount(failed.length, "item")} never arrived` : what;
 }
 
 /** The end of the room, or of this command, is told once and not for each thing that it cut short. */

@@ -1,6 +1,6 @@
 import type { RoomsApi } from "@dfs/core/hosting/api";
 import type { Cancel } from "@dfs/core/ports/clock";
-import { describeItems } from "../describe";
+import { describeDrop } from "../describe";
 import { reportError } from "../report-error";
 import type { Shell } from "../shell";
 
@@ -30,7 +30,7 @@ export function listenForHostKeys(shell: Shell, api: RoomsApi, roomId: string): 
       if (memberId) await api.removeMember(roomId, memberId);
     } else if (room && key === "d") {
       const dropId = await choose("Remove which drop?", await api.feed(roomId), (drop) => {
-        return `${describeItems(drop)} from ${drop.senderName}`;
+        return `${describeDrop(drop)} from ${drop.senderName}`;
       });
       if (dropId) await api.withdraw(roomId, dropId);
     }

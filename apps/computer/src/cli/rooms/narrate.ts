@@ -1,8 +1,9 @@
 import type { Room, RoomDrop } from "@dfs/core/hosting/api";
 import type { Member } from "@dfs/core/hosting/feed";
 import type { Rooms } from "@dfs/core/hosting/rooms";
+import { formatCount } from "@dfs/view/format";
 import { renderUnicodeCompact } from "uqr";
-import { describeItems } from "../describe";
+import { describeDrop } from "../describe";
 import type { Output } from "../output";
 
 /** Scanners want dark on light, whatever the terminal's theme. The blocks are the light parts. */
@@ -31,11 +32,17 @@ export async function narrate(output: Output, rooms: Rooms, first: Room): Promis
   const showDrop = (drop: RoomDrop) => {
     const earlier = drops.get(drop.id);
     drops.set(drop.id, drop);
-    if (earlier?.status === drop.status) return;
+    const failedCount = drop.failed.length;
+    if (earlier?.status === drop.status && earlier.failed.length === failedCount) return;
     const { id: dropId, status, senderName, title, itemCount, totalBytes, mine } = drop;
-    output.event("drop", { dropId, status, senderName, title, itemCount, totalBytes, mine });
-    if (!earlier) output.note(`${mine ? "You" : senderName} shared ${describeItems(drop)}`, "info");
-    if (status === "abandoned") output.note(`${describeItems(drop)} is unfinished.`, "warning");
+    const sizes = { itemCount, failedCount, totalBytes };
+    output.event("drop", { dropId, status, senderName, title, ...sizes, mine });
+    if (!earlier) output.note(`${mine ? "You" : senderName} shared ${describeDrop(drop)}`, "info");
+    if (status === "abandoned") output.note(`Unfinished: ${describeDrop(drop)}`, "warning");
+    if (status === "ready" && failedCount > 0) {
+      const items = formatCount(failedCount, "item");
+      output.note(`${items} of ${describeDrop(drop)} never arrived.`, "warning");
+    }
   };
 
   const hideDrop = (dropId: string) => {
@@ -43,7 +50,7 @@ export async function narrate(output: Output, rooms: Rooms, first: Room): Promis
     if (!drop) return;
     drops.delete(dropId);
     output.event("drop", { dropId, status: "withdrawn" });
-    output.note(`${describeItems(drop)} was taken back.`, "warning");
+    output.note(`Taken back: ${describeDrop(drop)}`, "warning");
   };
 
   rooms.subscribe((event) => {
