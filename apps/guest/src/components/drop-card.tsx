@@ -55,7 +55,15 @@ export function DropCard({ drop: source }: { drop: Signal<Drop> }) {
 }
 
 function Arrival({ drop }: { drop: Drop }) {
-  if (drop.status === "ready") return null;
+  if (drop.status === "ready") {
+    if (drop.failed.length === 0) return null;
+    return (
+      <p class="meta">
+        <Badge tone="warning">Incomplete</Badge> {formatCount(drop.failed.length, "item")} never
+        arrived.
+      </p>
+    );
+  }
   if (drop.status === "abandoned") {
     const missing = formatCount(drop.unavailable.length, "item");
     return (

@@ -19,7 +19,7 @@ export function Header() {
           <p class="meta with-icon">
             <Lock size={12} />
             <span class="clip">
-              {room.isRoom.value ? `Hosted by ${host}` : "Encrypted, straight to this device"}
+              {room.isRoom.value ? `Hosted by ${host}` : "Encrypted and direct"}
             </span>
           </p>
         </div>
