@@ -1,10 +1,13 @@
 import { join } from "node:path";
 import sharp from "sharp";
 import { describe, expect } from "vitest";
+import { LabBrowser } from "./support/browser.ts";
+import { dropWithFailure } from "./support/failed-drop.ts";
 import { hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
 import { test } from "./support/test.ts";
-import { canOpenWindows, openTwoWindows } from "./support/window.ts";
+import { AppWindow, canOpenWindows, openTwoWindows, PHONE_SIZE } from "./support/window.ts";
 import { drop, enter, scan } from "./support/window-rooms.ts";
+import { tapLink } from "./support/wiretap.ts";
 
 describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
   test("a room shares both ways, and its host can withdraw, lock, remove and close", async ({
@@ -106,5 +109,75 @@ describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
     await host.press("Stop");
     await guest.shows("The host ended this session");
     expect([...host.errors, ...guest.errors]).toEqual([]);
+  });
+});
+
+describe.skipIf(!canOpenWindows)("a member's window at phone size", () => {
+  async function start(lab, ...command) {
+    const host = lab.device("Kitchen laptop");
+    const { url } = await host.run([...command, "--out", host.inbox]).next({ event: "link" });
+    return { url, member: await AppWindow.open(lab, "Blue phone", { size: PHONE_SIZE }) };
+  }
+
+  test("a save pauses and resumes, and a deleted file can be saved again", async ({ lab }) => {
+    const film = await makeFile(join(lab.folder(), "film.bin"), 32 * MIB);
+    const { url, member } = await start(lab, "room", "host", film);
+    const tap = await tapLink(lab, url);
+    await enter(member, tap.link);
+    const held = tap.holdAfter(8 * MIB);
+    await member.press("Save");
+    await held;
+    await member.goHome();
+    await member.press(/^From Kitchen laptop/);
+    await member.press("Pause");
+    await member.button("Resume").waitFor();
+    tap.cut();
+    tap.restore();
+    await member.goHome();
+    await member.press(/^Room of/);
+    await member.shows(/^Paused at /);
+    await member.press("Resume");
+    await member.shows("Saved");
+
+    await member.press("Show film.bin");
+    await member.press(/^film\.bin/);
+    await member.press("More actions");
+    await member.press("Delete");
+    await member.page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+    await member.button("Save film.bin").waitFor();
+    expect(await hashTree(member.device.inbox)).toEqual({});
+    await member.press("Save film.bin");
+    await member.shows("Saved");
+    expect(await hashTree(member.device.inbox)).toEqual({ "film.bin": await hashFile(film) });
+    expect(member.errors).toEqual([]);
+  });
+
+  test("it and the browser page say that an item never arrived", async ({ lab }) => {
+    const { url, member } = await start(lab, "room", "host");
+    await dropWithFailure(lab, url);
+    await enter(member, url);
+    await member.shows(/^1 item never arrived/);
+    await member.press("Save all");
+    await member.shows("Incomplete");
+    expect(await member.accessibilityFaults()).toEqual([]);
+    await member.press("Show trip");
+    await member.shows(/Never arrived$/);
+    const guest = await (await LabBrowser.start(lab, "Chromium")).join(url);
+    await guest.sees("Incomplete 1 item never arrived.");
+  });
+
+  test("a toast leaves Back free, and the page's header fits 360 px", async ({ lab }) => {
+    const { url, member } = await start(lab, "share", "--text", "Dinner at eight");
+    await enter(member, url);
+    await member.press("Copy text");
+    const toast = member.page.getByRole("listitem").filter({ hasText: "Copied" });
+    await toast.hover();
+    const back = await member.button("Back").boundingBox();
+    expect.soft((await toast.boundingBox()).y).toBeGreaterThanOrEqual(back.y + back.height);
+
+    const guest = await (await LabBrowser.start(lab, "Chromium")).join(url);
+    await guest.page.setViewport({ width: 360, height: 640 });
+    const overflowOf = (line) => line.scrollWidth - line.clientWidth;
+    expect(await guest.page.$eval(".header .meta span", overflowOf)).toBe(0);
   });
 });

@@ -14,30 +14,36 @@ export interface DropProps {
 
 /** Whether this device could fetch more of a drop. The host has everything already. */
 export function canSave({ room, drop }: DropProps): boolean {
-  const isWanting = drop.saveStatus !== "saved" && drop.saveStatus !== "saving";
+  const isWanting = !["saved", "incomplete", "saving"].includes(drop.saveStatus);
   const hasItems = drop.unavailable.length < drop.itemCount;
   return room.role === "member" && room.status !== "ended" && !drop.mine && isWanting && hasItems;
 }
 
 export function SaveDrop({ room, drop }: DropProps) {
   if (canSave({ room, drop })) {
-    const label =
-      drop.saveStatus === "failed"
-        ? t`Retry`
-        : drop.saveStatus === "partial"
-          ? t`Save the rest`
-          : t`Save`;
+    const labels: Partial<Record<RoomDrop["saveStatus"], string>> = {
+      failed: t`Retry`,
+      paused: t`Resume`,
+      partial: t`Save the rest`,
+    };
+    // Save would also bring back what was deleted during the pause.
+    const pausedId = drop.saveStatus === "paused" && drop.transferId;
     return (
       <Button
         small
         variant="quiet"
         icon={Download}
-        label={label}
-        onPress={() => api().rooms.save(room.id, drop.id)}
+        label={labels[drop.saveStatus] ?? t`Save`}
+        onPress={() =>
+          pausedId ? api().transfers.resume(pausedId) : api().rooms.save(room.id, drop.id)
+        }
       />
     );
   }
   if (drop.status === "abandoned") return <Badge tone="warning" label={t`Unfinished`} />;
+  if (drop.status === "ready" && drop.failed.length > 0 && drop.saveStatus !== "saving") {
+    return <Badge tone="warning" label={t`Incomplete`} />;
+  }
   if (drop.mine)
     return <Badge tone="accent" label={drop.status === "ready" ? t`Shared` : t`Sending`} />;
   return drop.saveStatus === "saved" ? (

@@ -1,7 +1,7 @@
 import type { FeedItem } from "@dfs/core/hosting/feed";
 import { safeText } from "@dfs/core/util/safe-text";
 import { formatSize, percentOf } from "@dfs/view/format";
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Copy from "lucide-react-native/icons/copy";
@@ -140,6 +140,28 @@ export function DropMessage({ room, drop, item }: DropProps & { item: FeedItem }
 }
 
 export function DropProgress({ room, drop }: DropProps) {
+  const count = drop.failed.length;
+  return (
+    <>
+      {count > 0 && (
+        <Text variant="meta" tone="warning">
+          {drop.mine
+            ? plural(count, {
+                one: "# item was not sent. Retry it from History.",
+                other: "# items were not sent. Retry them from History.",
+              })
+            : plural(count, {
+                one: "# item never arrived. Ask the sender to try again.",
+                other: "# items never arrived. Ask the sender to try again.",
+              })}
+        </Text>
+      )}
+      <DropState room={room} drop={drop} />
+    </>
+  );
+}
+
+function DropState({ room, drop }: DropProps) {
   if (drop.saveStatus === "failed" && drop.errorCode) {
     return (
       <Text variant="meta" tone="danger">
@@ -155,14 +177,20 @@ export function DropProgress({ room, drop }: DropProps) {
       >{t`The sender stopped. Only the items that arrived whole can be saved.`}</Text>
     );
   }
-  const isSaving = drop.saveStatus === "saving" && room.role === "member";
+  const isPaused = drop.saveStatus === "paused";
+  const isSaving = isPaused || (drop.saveStatus === "saving" && room.role === "member");
   if (room.status === "ended" || (!isSaving && drop.status !== "arriving")) return null;
   const bytes = isSaving ? drop.savedBytes : drop.arrivedBytes;
   const [done, total] = [formatSize(bytes), formatSize(drop.totalBytes)];
-  const words = isSaving ? t`Saved ${done} of ${total}` : t`The host has ${done} of ${total}`;
+  const saved = isPaused ? t`Paused at ${done} of ${total}` : t`Saved ${done} of ${total}`;
+  const words = isSaving ? saved : t`The host has ${done} of ${total}`;
   return (
     <View className="gap-1.5">
-      <Progress percent={percentOf(bytes, drop.totalBytes)} label={words} />
+      <Progress
+        percent={percentOf(bytes, drop.totalBytes)}
+        label={words}
+        tone={isPaused ? "warning" : "accent"}
+      />
       <Text variant="meta">{words}</Text>
     </View>
   );

@@ -60,14 +60,15 @@ export function DropScreen({ room, drop }: DropProps) {
 function DropItem({ room, drop, item }: DropProps & { item: RoomItem }) {
   const { name, folder } = splitPath(item.path);
   const { fileId, saveStatus, available, index } = item;
-  const state = { unsaved: null, saving: t`Saving`, saved: t`Saved`, failed: t`Not saved` }[
-    saveStatus
-  ];
-  const facts = [
-    formatSize(item.size),
-    folder,
-    available ? !drop.mine && state : t`No longer available`,
-  ];
+  const state = {
+    unsaved: null,
+    saving: t`Saving`,
+    paused: t`Paused`,
+    saved: t`Saved`,
+    failed: t`Not saved`,
+  }[saveStatus];
+  const absence = drop.failed.includes(index) ? t`Never arrived` : t`No longer available`;
+  const facts = [formatSize(item.size), folder, available ? !drop.mine && state : absence];
   const isWanting =
     available &&
     !drop.mine &&

@@ -13,7 +13,8 @@ function warningFor({ id, mode, role, members, selfId }: Room) {
   if (role === "member") {
     const drops = useRooms.getState().feeds[id] ?? [];
     const isBusy = drops.some(
-      (drop) => drop.saveStatus === "saving" || (drop.mine && drop.status === "arriving"),
+      (drop) =>
+        ["saving", "paused"].includes(drop.saveStatus) || (drop.mine && drop.status === "arriving"),
     );
     return {
       title: t`Leave this room?`,

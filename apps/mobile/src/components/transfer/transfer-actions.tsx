@@ -11,7 +11,7 @@ import { confirm } from "../ui/confirm";
 import { Actions, goBack } from "../ui/screen";
 
 export function TransferActions({ transfer }: { transfer: Transfer }) {
-  const { id, status, acceptedAt, direction, doneCount, mode, canRetry } = transfer;
+  const { id, status, acceptedAt, direction, doneCount, canPause, canRetry } = transfer;
   const { transfers } = api();
 
   const cancel = async () => {
@@ -75,7 +75,7 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
         />
       ) : (
         acceptedAt !== null &&
-        mode === "nearby" && (
+        canPause && (
           <Button
             variant="quiet"
             className="flex-1"

@@ -8,6 +8,16 @@ const style = {
   borderRadius: 12,
 };
 
+/** Below the tallest header, so that Back stays in reach. */
+const offset = { top: 76 };
+
 export function Toaster() {
-  return <BurntToaster position="top-center" toastOptions={{ style }} />;
+  return (
+    <BurntToaster
+      position="top-center"
+      offset={offset}
+      mobileOffset={offset}
+      toastOptions={{ style }}
+    />
+  );
 }

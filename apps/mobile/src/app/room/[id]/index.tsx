@@ -26,7 +26,7 @@ export default function RoomScreen() {
 
   const { word, tone } = roomStatus(room);
   const isOver = room.status === "ended";
-  const saveAll = drops.some((drop) => canSave({ room, drop })) && (
+  const saveAll = drops.some((drop) => !drop.fetched && canSave({ room, drop })) && (
     <Button
       small
       variant="link"
