@@ -211,8 +211,13 @@ export class IncomingSession extends Session {
   private newReceiver(): ItemReceiver {
     const { record, nearby } = this;
     const sink = new InboxSink(nearby.context, record);
-    const { crypto } = nearby.context;
-    this.receiver = new ItemReceiver(record.items, { crypto, sink, onChange: record.itemChanged });
+    const { crypto, platform } = nearby.context;
+    this.receiver = new ItemReceiver(record.items, {
+      crypto,
+      clock: platform.clock,
+      sink,
+      onChange: record.itemChanged,
+    });
     if (this.options.isRetry) this.receiver.requeueFailed();
     return this.receiver;
   }

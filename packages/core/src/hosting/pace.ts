@@ -1,3 +1,4 @@
+import type { DevicePlatform } from "../api/devices";
 import { CHUNK_BYTES } from "../limits";
 
 const SMALLEST_CHUNK_BYTES = CHUNK_BYTES / 16;
@@ -20,4 +21,9 @@ export function paceFor(onlineMembers: number): Pace {
   const chunkBytes = Math.max(CHUNK_BYTES >> halvings, SMALLEST_CHUNK_BYTES);
   const windowBytes = Math.max((halvings === 0 ? 8 : 4) * chunkBytes, CHUNK_BYTES / 2);
   return { chunkBytes, windowBytes, isCrowded: halvings > 1 };
+}
+
+/** Credit is slow and dear for a browser to return, so outside a crowd it gives more at a time. */
+export function downloadWindowFor(pace: Pace, platform: DevicePlatform): number {
+  return pace.windowBytes * (platform === "browser" && !pace.isCrowded ? 4 : 1);
 }

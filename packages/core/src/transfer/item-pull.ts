@@ -3,6 +3,7 @@ import type { Lane } from "../channel/lane";
 import type { BodyOf } from "../channel/message";
 import { Failure, type FailureCode, toFailure } from "../failure";
 import { LIMITS } from "../limits";
+import type { Clock } from "../ports/clock";
 import type { Crypto } from "../ports/crypto";
 import { Signal } from "../util/signal";
 import type { GrowthAllowance } from "./growth-allowance";
@@ -25,6 +26,7 @@ export interface PullMemory {
 
 interface PullServices {
   crypto: Crypto;
+  clock: Clock;
   sink: ItemSink;
   onChange(item: Item): void;
   windowBytes: number;
@@ -54,7 +56,7 @@ export class Pull {
     private readonly services: PullServices,
     private readonly memory: PullMemory,
   ) {
-    this.reporter = new Reporter(lane, services.windowBytes);
+    this.reporter = new Reporter(lane, services.clock, services.windowBytes);
   }
 
   async run(wanted: readonly Item[]): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Lane } from "../channel/lane";
 import { CHUNK_BYTES } from "../limits";
+import type { Clock } from "../ports/clock";
 import type { Crypto } from "../ports/crypto";
 import { ignore } from "../util/ignore";
 import { GrowthAllowance } from "./growth-allowance";
@@ -9,6 +10,7 @@ import type { ItemSink } from "./item-sink";
 
 export interface ItemReceiverOptions {
   crypto: Crypto;
+  clock: Clock;
   sink: ItemSink;
   onChange(item: Item): void;
   /** How much may be in flight and in memory. At least one chunk. */

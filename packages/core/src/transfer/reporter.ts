@@ -1,19 +1,26 @@
 import type { Lane } from "../channel/lane";
 import type { BodyOf } from "../channel/message";
+import type { Clock } from "../ports/clock";
 import type { Item } from "./item";
 import { Report, Want } from "./item-messages";
 
 const PAGE_ITEMS = 4000;
-const CREDIT_STEP = 256 * 1024;
+const LEAST_CREDIT_STEP = 256 * 1024;
+/** Each report costs a browser a POST, so a fast link gets only enough to keep it full. */
+const REPORTS_PER_WINDOW = 4;
+/** On a slow link they go sooner, since the sender's progress follows them. */
+const PROGRESS_MS = 200;
 
 /** The receiver's voice on one lane: it asks for items, returns credit and tells the results. */
 export class Reporter {
   private report: BodyOf<typeof Report>;
   private sentCredit = 0;
+  private sentAt = 0;
 
   constructor(
     private readonly lane: Lane,
-    windowBytes: number,
+    private readonly clock: Clock,
+    private readonly windowBytes: number,
   ) {
     this.report = { credit: windowBytes, staged: [], done: [], failed: [] };
   }
@@ -46,12 +53,16 @@ export class Reporter {
 
   refund(cost: number): void {
     this.report.credit += cost;
-    if (this.credit - this.sentCredit >= CREDIT_STEP) this.flush();
+    const untold = this.credit - this.sentCredit;
+    if (untold < LEAST_CREDIT_STEP) return;
+    const isStale = Math.abs(this.clock.now() - this.sentAt) >= PROGRESS_MS;
+    if (isStale || untold >= this.windowBytes / REPORTS_PER_WINDOW) this.flush();
   }
 
   flush(): void {
     this.lane.send(Report, this.report);
     this.sentCredit = this.credit;
+    this.sentAt = this.clock.now();
     this.report = { credit: this.credit, staged: [], done: [], failed: [] };
   }
 }

@@ -43,6 +43,7 @@ export class Intake {
     const sink = new InboxSink(this.context, record);
     const receiver = new ItemReceiver(record.items, {
       crypto: this.context.crypto,
+      clock: this.context.platform.clock,
       sink,
       windowBytes: this.pace().windowBytes,
       onChange: (item) => {
@@ -147,7 +148,7 @@ export class Intake {
   private repeatOutcome(lane: Lane): void {
     if (!this.drop.items.every(isSettled)) throw new Failure("cancelled");
     lane.send(UploadAccepted, {});
-    const reporter = new Reporter(lane, 0);
+    const reporter = new Reporter(lane, this.context.platform.clock, 0);
     for (const item of this.drop.items) reporter.settled(item);
     reporter.flush();
     lane.close();

@@ -14,7 +14,7 @@ import type { FeedItem } from "../feed";
 import { feedItemOf } from "../feed-items";
 import { ROOM_LIMITS } from "../limits";
 import { GetText, GetThumbnail, ListItems, Withdraw } from "../messages";
-import { paceFor } from "../pace";
+import { downloadWindowFor, paceFor } from "../pace";
 import type { ClientEvent, ClientOptions, RoomClient } from "./client-types";
 import { Connection } from "./connection";
 import { FeedMirror } from "./feed-mirror";
@@ -135,8 +135,9 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
       const { dropId, items, sink, id = newId(crypto) } = job;
       const receiver = new ItemReceiver(items, {
         crypto,
+        clock: options.clock,
         sink,
-        windowBytes: pace().windowBytes,
+        windowBytes: downloadWindowFor(pace(), options.platform),
         onChange: (item) => job.onItem?.(item),
       });
       const size = totalSize(items) > CHUNK_BYTES ? "large" : "small";
