@@ -15,7 +15,7 @@ import { createWorkerPool } from "./workers";
 /** Below this, the trip to a worker costs more than the work. */
 const WORKER_BYTES = 32 * 1024;
 /** Chunks that may wait for the hash worker, so that it never idles between two. */
-const HASHES_AHEAD = 3;
+const HASHES_AHEAD = 8;
 const TAG_ROOM = new Uint8Array(TAG_BYTES);
 
 const nextCipherWorker = createWorkerPool(2);
@@ -32,7 +32,7 @@ function createChaCha(key: Uint8Array): Cipher {
         : [await nextCipherWorker().seal({ key, nonce, ad }, handOver(bytes))];
     },
     open(nonce, sealed, ad) {
-      const bytes = sealed.slice();
+      const bytes = recordBuffers.fill([sealed]);
       return bytes.length < WORKER_BYTES
         ? openInPlace({ key, nonce, ad }, bytes)
         : nextCipherWorker().open({ key, nonce, ad }, handOver(bytes));

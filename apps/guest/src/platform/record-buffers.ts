@@ -4,5 +4,10 @@ import { SpareBuffers } from "./spare-buffers";
 /** A chunk with its messages and tag. */
 export const RECORD_BYTES = CHUNK_BYTES + 4096;
 
-/** The cipher seals records in these, and each comes back once it is copied into a POST. */
+/** The cipher works in these. Each comes back once it is copied into a POST or a Blob. */
 export const recordBuffers = new SpareBuffers(RECORD_BYTES);
+
+/** For a received chunk that nobody reads again. Only a full one has its record to itself. */
+export function releaseChunk(chunk: Uint8Array): void {
+  if (chunk.length === CHUNK_BYTES) recordBuffers.giveBack(chunk);
+}

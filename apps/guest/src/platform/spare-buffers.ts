@@ -9,15 +9,19 @@ export class SpareBuffers {
 
   constructor(private readonly capacity: number) {}
 
+  /** A buffer that is the caller's until `giveBack`. */
+  take(): Uint8Array<ArrayBuffer> {
+    return new Uint8Array(this.spare.pop() ?? new ArrayBuffer(this.capacity));
+  }
+
   /**
-   * The parts, joined at the start of a buffer that is the caller's until `giveBack`. Parts that
-   * are too large, or would leave it mostly empty, get a buffer of their own size.
+   * The parts, joined at the start of a taken buffer. Parts that are too large, or would leave it
+   * mostly empty, get a buffer of their own size.
    */
   fill(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
     const size = byteCount(parts);
     const fits = size <= this.capacity && size > this.capacity / 4;
-    const buffer = (fits && this.spare.pop()) || new ArrayBuffer(fits ? this.capacity : size);
-    const bytes = new Uint8Array(buffer, 0, size);
+    const bytes = fits ? this.take().subarray(0, size) : new Uint8Array(size);
     let at = 0;
     for (const part of parts) {
       bytes.set(part, at);

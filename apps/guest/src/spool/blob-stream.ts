@@ -1,5 +1,7 @@
 import { Failure } from "@dfs/core/failure";
+import { NO_BYTES } from "@dfs/core/util/bytes";
 import { ignore } from "@dfs/core/util/ignore";
+import { releaseChunk } from "../platform/record-buffers";
 
 const QUEUE_BYTES = 4 * 1024 * 1024;
 
@@ -14,14 +16,20 @@ export class BlobStream {
   private isFinished = false;
 
   constructor() {
+    let previous = NO_BYTES;
     const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>(
-      {},
+      {
+        transform(chunk, controller) {
+          // By the Streams standard, a body's reader copies each chunk before it asks for the next.
+          releaseChunk(previous);
+          previous = chunk;
+          controller.enqueue(chunk);
+        },
+      },
       new ByteLengthQueuingStrategy({ highWaterMark: QUEUE_BYTES }),
     );
     this.writer = writable.getWriter();
-    this.blob = new Response(readable).blob().catch(() => {
-      throw new Failure("too-big-for-browser");
-    });
+    this.blob = this.collect(readable);
     this.blob.catch(ignore);
   }
 
@@ -29,7 +37,7 @@ export class BlobStream {
     return !this.isFinished;
   }
 
-  /** Resolves when there is room for more. */
+  /** Takes the bytes for good. Resolves when there is room for more. */
   append(bytes: Uint8Array): Promise<void> {
     this.length += bytes.length;
     this.writer.write(bytes).catch(ignore);
@@ -44,5 +52,13 @@ export class BlobStream {
     if (!this.isFinished) this.writer.close().catch(ignore);
     this.isFinished = true;
     return this.blob;
+  }
+
+  private async collect(readable: ReadableStream<Uint8Array>): Promise<Blob> {
+    const blob = await new Response(readable).blob().catch(ignore);
+    if (!blob) throw new Failure("too-big-for-browser");
+    // A chunk that was used again too soon would have gone to a worker, and be missing here.
+    if (blob.size !== this.length) throw new Failure("write-failed");
+    return blob;
   }
 }

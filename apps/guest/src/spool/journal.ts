@@ -40,7 +40,7 @@ export function keepJournals(names: string[]): Promise<void> {
  */
 export class Journal {
   private pieces: Piece[] = [];
-  private chunks: Uint8Array[] = [];
+  private segment: Uint8Array | undefined;
   private bytes = 0;
   private nextNumber = 0;
   private readonly writes: Promise<void>[] = [];
@@ -64,18 +64,20 @@ export class Journal {
     }
   }
 
+  /** Copies the bytes before it returns its promise. */
   async add(piece: Piece, bytes: Uint8Array): Promise<void> {
     if (this.isClosed) return;
     this.pieces.push(piece);
-    this.chunks.push(bytes);
+    this.segment ??= this.buffers.take();
+    this.segment.set(bytes, this.bytes);
     this.bytes += bytes.length;
     if (this.bytes < SEGMENT_BYTES) return;
 
     const { pieces, key } = this;
-    const body = this.buffers.fill(this.chunks);
+    const body = this.segment.subarray(0, this.bytes);
     const number = this.nextNumber++;
     this.pieces = [];
-    this.chunks = [];
+    this.segment = undefined;
     this.bytes = 0;
     const writing = inWorker(body.length, (jobs) =>
       jobs.putSegment(key, number, pieces, handOver(body)),
@@ -86,7 +88,7 @@ export class Journal {
 
   async remove(): Promise<void> {
     this.isClosed = true;
-    this.chunks = [];
+    this.segment = undefined;
     if (this.nextNumber === 0) return;
     await Promise.all(this.writes);
     await inWorker(0, (jobs) => jobs.removeJournal(this.key.name)).catch(ignore);

@@ -6,6 +6,10 @@ import { BlobStream } from "./blob-stream";
 import type { Journal } from "./journal";
 import type { Piece } from "./piece";
 
+/** Chromium drains each stream in small steps, waiting for its disk thread. Several take turns. */
+const STREAMS = 4;
+const TURN_BYTES = 2 * 1024 * 1024;
+
 /** Where a run of an item's bytes lies. */
 interface Extent {
   stream: BlobStream;
@@ -20,10 +24,11 @@ interface Staged {
   extents: Extent[];
 }
 
-/** Holds the items of one save, in the order of arrival, on disk where the browser allows. */
+/** Holds the items of one save, on disk where the browser allows. */
 export class Spool {
   private readonly staged = new Map<string, Staged>();
-  private stream: BlobStream | undefined;
+  private readonly streams = new Map<number, BlobStream>();
+  private stagedBytes = 0;
 
   constructor(private readonly journal: Journal) {}
 
@@ -71,8 +76,8 @@ export class Spool {
 
   /** Blobs that were handed out stay readable. */
   async clear(): Promise<void> {
-    void this.stream?.finish();
-    this.stream = undefined;
+    for (const stream of this.streams.values()) void stream.finish();
+    this.streams.clear();
     this.staged.clear();
     await this.journal.remove();
   }
@@ -83,13 +88,21 @@ export class Spool {
     const staged = this.staged.get(slot);
     if (staged?.length !== offset || length === 0) return;
 
-    const stream = this.stream?.isOpen ? this.stream : new BlobStream();
-    this.stream = stream;
+    const stream = this.nextStream();
     const last = staged.extents.at(-1);
     if (last?.stream === stream && last.at + last.length === stream.length) last.length += length;
     else staged.extents.push({ stream, at: stream.length, length });
     staged.length += length;
+    this.stagedBytes += length;
     await stream.append(bytes);
+  }
+
+  private nextStream(): BlobStream {
+    const turn = Math.floor(this.stagedBytes / TURN_BYTES) % STREAMS;
+    const earlier = this.streams.get(turn);
+    const stream = earlier?.isOpen ? earlier : new BlobStream();
+    this.streams.set(turn, stream);
+    return stream;
   }
 
   private async read(slot: string, offset: number, length: number): Promise<Uint8Array> {
