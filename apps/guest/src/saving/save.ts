@@ -5,17 +5,16 @@ import { type Item, titleOf, totalSize } from "@dfs/core/transfer/item";
 import { baseName, localName } from "@dfs/core/transfer/paths";
 import { Tally } from "@dfs/core/transfer/tally";
 import { safeText } from "@dfs/core/util/safe-text";
-import { proxy } from "comlink";
-import { startWorker } from "../platform/workers";
-import type { Spool } from "../spool/spool";
+import type { Journal } from "../spool/journal";
+import { Spool } from "../spool/spool";
 import type { Activity } from "../stores/activity";
 import { describeFailed, describeItems } from "../words";
-import type { ZipEntry } from "../worker/zip-jobs";
 import { checkCapacity } from "./capacity";
 import type { ReadyFile } from "./download";
 import { WINDOWS_NAMES, zipNames } from "./zip-names";
+import { ZipPacker } from "./zip-packer";
 
-/** The ZIP's directory counts its entries in 16 bits. */
+/** Naming and listing them holds up the page, for a second or two at this count. */
 const MAX_ZIP_ENTRIES = 65_535;
 
 export interface Wanted {
@@ -35,16 +34,18 @@ interface Part extends Wanted {
 
 /** Fetches items of one or more drops, and makes one file of them. */
 export class Save {
+  readonly spool: Spool;
   private readonly parts: Part[];
   private readonly name: string;
-  private readonly isZip: boolean;
+  /** Unset for a single file. */
+  private readonly packer: ZipPacker | undefined;
   private jobs: Job[] = [];
   private isCancelled = false;
 
   constructor(
     wanted: Wanted[],
     private readonly client: RoomClient,
-    private readonly spool: Spool,
+    journal: Journal,
     private readonly activity: Activity,
   ) {
     this.parts = wanted.map((part) => ({
@@ -54,10 +55,12 @@ export class Save {
     }));
     const [only, second] = this.items;
     const isWholeFolder = only?.path.includes("/") && wanted[0]?.drop.itemCount === 1;
-    this.isZip = Boolean(second || only?.type === "folder" || isWholeFolder);
-    const name = this.isZip ? `${zipTitle(wanted)}.zip` : baseName(only?.path ?? "");
+    const isZip = second || only?.type === "folder" || isWholeFolder;
+    this.packer = isZip ? new ZipPacker() : undefined;
+    this.spool = new Spool(journal, this.packer?.leadOf);
+    const name = isZip ? `${zipTitle(wanted)}.zip` : baseName(only?.path ?? "");
     this.name = localName(safeText(name), WINDOWS_NAMES);
-    activity.title.value = this.isZip ? describeItems(this.items) : this.name;
+    activity.title.value = isZip ? describeItems(this.items) : this.name;
     activity.fileName.value = this.name;
   }
 
@@ -70,10 +73,11 @@ export class Save {
   }
 
   async run(): Promise<ReadyFile> {
-    const { items, parts, spool, activity } = this;
+    const { items, parts, spool, packer, activity } = this;
     if (items.length === 0) throw new Failure("withdrawn");
     if (items.length > MAX_ZIP_ENTRIES) throw new Failure("too-big-for-browser");
     await checkCapacity(totalSize(items));
+    if (packer) await this.nameEntries(packer);
     await spool.restore();
     this.stopIfCancelled();
 
@@ -85,10 +89,11 @@ export class Save {
     await fetching;
     activity.note(describeFailed(items));
 
-    const entries = await this.entries();
-    const blob = this.isZip ? await this.zip(entries) : entries[0]?.content;
+    if (packer) activity.enter("packing");
+    const whole = this.slots.filter(([, item]) => item.status === "done");
+    const blob = await spool.join(packer ? packer.partsOf(whole) : whole.map(([slot]) => slot));
     this.stopIfCancelled();
-    return { name: this.name, blob: blob ?? new Blob() };
+    return { name: this.name, blob };
   }
 
   cancel(): void {
@@ -99,6 +104,12 @@ export class Save {
 
   private get items(): Item[] {
     return this.parts.flatMap((part) => part.items);
+  }
+
+  private get slots(): [slot: string, item: Item][] {
+    return this.parts.flatMap(({ items, slotOf }) =>
+      items.map((item): [string, Item] => [slotOf(item), item]),
+    );
   }
 
   private stopIfCancelled(): void {
@@ -129,33 +140,12 @@ export class Save {
     }
   }
 
-  private async entries(): Promise<ZipEntry[]> {
+  private async nameEntries(packer: ZipPacker): Promise<void> {
     const hasSenders = new Set(this.parts.map((part) => part.sender)).size > 1;
-    const groups = this.parts.map(({ sender, items, slotOf }) => ({
-      folder: hasSenders ? sender : null,
-      items: items.filter((item) => item.status === "done"),
-      slotOf,
-    }));
-    const names = await zipNames(groups);
-    const entries: ZipEntry[] = [];
-    for (const { items, slotOf } of groups) {
-      for (const item of items) {
-        const content = item.type === "folder" ? null : await this.spool.blobOf(slotOf(item));
-        entries.push({ name: names[entries.length] ?? "", modifiedAt: item.modifiedAt, content });
-      }
-    }
-    return entries;
-  }
-
-  private async zip(entries: ZipEntry[]): Promise<Blob> {
-    const totalBytes = entries.reduce((sum, { content }) => sum + (content?.size ?? 0), 0);
-    let doneBytes = 0;
-    this.activity.enter("packing", () => ({ doneBytes, totalBytes }));
-    const worker = startWorker();
-    const onProgress = proxy((bytes: number) => {
-      doneBytes = bytes;
-    });
-    return worker.jobs.zip(entries, onProgress).finally(worker.stop);
+    const names = await zipNames(
+      this.parts.map(({ sender, items }) => ({ folder: hasSenders ? sender : null, items })),
+    );
+    for (const [at, [slot]] of this.slots.entries()) packer.names.set(slot, names[at] ?? slot);
   }
 }
 

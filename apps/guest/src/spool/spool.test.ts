@@ -12,7 +12,7 @@ function setUp() {
     queueItem({ type: "file", path, size, modifiedAt: 5, isClip: false }, 0);
   const write = async (target, offset, bytes) =>
     (await sink.open(target)).write(offset, Buffer.from(bytes));
-  return { spool, sink, item, write, text: async (slot) => (await spool.blobOf(slot)).text() };
+  return { spool, sink, item, write, text: async (slot) => (await spool.join([slot])).text() };
 }
 
 it("keeps apart items whose chunks come in turns", async () => {
@@ -49,7 +49,7 @@ it("finishes a large download where there is no IndexedDB", async () => {
   const chunks = Array.from({ length: 50 }, () => randomBytes(1 << 20));
   await spool.restore();
   for (const [at, chunk] of chunks.entries()) await write(item("a", 50 << 20), at << 20, chunk);
-  const blob = await spool.blobOf("a");
+  const blob = await spool.join(["a"]);
   await spool.clear();
   expect(Buffer.from(await blob.arrayBuffer()).equals(Buffer.concat(chunks))).toBe(true);
 });

@@ -3,6 +3,7 @@ import type { ItemSink } from "@dfs/core/transfer/item-sink";
 import { NO_BYTES } from "@dfs/core/util/bytes";
 import { ignore } from "@dfs/core/util/ignore";
 import { BlobStream } from "./blob-stream";
+import { type Extent, extend, sliceOf } from "./extent";
 import type { Journal } from "./journal";
 import type { Piece } from "./piece";
 
@@ -10,18 +11,13 @@ import type { Piece } from "./piece";
 const STREAMS = 4;
 const TURN_BYTES = 2 * 1024 * 1024;
 
-/** Where a run of an item's bytes lies. */
-interface Extent {
-  stream: BlobStream;
-  at: number;
-  length: number;
-}
-
 interface Staged {
   size: number;
   modifiedAt: number;
   length: number;
   extents: Extent[];
+  /** Bytes that lie right before the first extent, and go with the item into a `join`. */
+  leadLength: number;
 }
 
 /** Holds the items of one save, on disk where the browser allows. */
@@ -30,7 +26,11 @@ export class Spool {
   private readonly streams = new Map<number, BlobStream>();
   private stagedBytes = 0;
 
-  constructor(private readonly journal: Journal) {}
+  constructor(
+    private readonly journal: Journal,
+    /** Sees every piece, and may give an item's first one a lead. */
+    private readonly leadOf?: (piece: Piece, bytes: Uint8Array) => Uint8Array,
+  ) {}
 
   /** Takes back what came before a reload. */
   async restore(): Promise<void> {
@@ -66,12 +66,15 @@ export class Spool {
     };
   }
 
-  async blobOf(slot: string): Promise<Blob> {
-    const parts: Blob[] = [];
-    for (const { stream, at, length } of this.staged.get(slot)?.extents ?? []) {
-      parts.push((await stream.finish()).slice(at, at + length));
+  /** One Blob of these bytes and slots. It refers to the spool, and takes no room of its own. */
+  async join(parts: readonly (Uint8Array<ArrayBuffer> | string)[]): Promise<Blob> {
+    const runs: (Uint8Array<ArrayBuffer> | Extent)[] = [];
+    for (const part of parts) {
+      if (typeof part !== "string") runs.push(part);
+      else for (const extent of this.extentsWithLead(part)) extend(runs, extent);
     }
-    return parts.length === 1 && parts[0] ? parts[0] : new Blob(parts);
+    const slices = runs.map((run) => (run instanceof Uint8Array ? run : sliceOf(run)));
+    return new Blob(await Promise.all(slices));
   }
 
   /** Blobs that were handed out stay readable. */
@@ -84,17 +87,27 @@ export class Spool {
 
   private async stage(piece: Piece, bytes: Uint8Array): Promise<void> {
     const { slot, size, modifiedAt, offset, length } = piece;
-    if (offset === 0) this.staged.set(slot, { size, modifiedAt, length: 0, extents: [] });
+    if (offset === 0)
+      this.staged.set(slot, { size, modifiedAt, length: 0, extents: [], leadLength: 0 });
     const staged = this.staged.get(slot);
     if (staged?.length !== offset || length === 0) return;
 
     const stream = this.nextStream();
-    const last = staged.extents.at(-1);
-    if (last?.stream === stream && last.at + last.length === stream.length) last.length += length;
-    else staged.extents.push({ stream, at: stream.length, length });
+    const lead = this.leadOf?.(piece, bytes) ?? NO_BYTES;
+    staged.leadLength += lead.length;
+    if (lead.length > 0) stream.append(lead).catch(ignore);
+    extend(staged.extents, { stream, at: stream.length, length });
     staged.length += length;
     this.stagedBytes += length;
     await stream.append(bytes);
+  }
+
+  private extentsWithLead(slot: string): Extent[] {
+    const { extents = [], leadLength = 0 } = this.staged.get(slot) ?? {};
+    return extents.map(({ stream, at, length }, place) => {
+      const lead = place === 0 ? leadLength : 0;
+      return { stream, at: at - lead, length: length + lead };
+    });
   }
 
   private nextStream(): BlobStream {
@@ -109,9 +122,8 @@ export class Spool {
     let start = offset;
     for (const extent of this.staged.get(slot)?.extents ?? []) {
       if (start < extent.length) {
-        const end = Math.min(extent.length, start + length);
-        const blob = await extent.stream.finish();
-        return new Uint8Array(await blob.slice(extent.at + start, extent.at + end).arrayBuffer());
+        const part = { at: extent.at + start, length: Math.min(extent.length - start, length) };
+        return new Uint8Array(await (await sliceOf({ ...extent, ...part })).arrayBuffer());
       }
       start -= extent.length;
     }

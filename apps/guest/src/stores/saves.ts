@@ -8,7 +8,7 @@ import { browserCrypto } from "../platform/crypto";
 import { download } from "../saving/download";
 import { Save, type Wanted } from "../saving/save";
 import { Journal, keepJournals } from "../spool/journal";
-import { Spool } from "../spool/spool";
+import type { Spool } from "../spool/spool";
 import { Activity, type ActivityStore } from "./activity";
 import type { RoomStore } from "./room";
 import type { Choice, TabSession } from "./session";
@@ -139,8 +139,8 @@ export class SaveStore {
       // Only the host tells a drop's id, so what this tab stores cannot open the journal.
       const seed = toUtf8(`dfs spool ${wanted[0]?.drop.id}`);
       const secret = browserCrypto.hmacSha256(this.session.privateKey, seed);
-      spool = new Spool(new Journal({ name: id, secret }));
-      const save = new Save(wanted, this.room.client, spool, activity);
+      const save = new Save(wanted, this.room.client, new Journal({ name: id, secret }), activity);
+      spool = save.spool;
       activity.onDismiss = () => save.cancel();
       const file = await save.run().finally(() => save.cancel());
       download(file);

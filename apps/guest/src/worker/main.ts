@@ -3,9 +3,8 @@ import { cipherJobs } from "./cipher-jobs";
 import { hashJobs } from "./hash-jobs";
 import { journalJobs } from "./journal-jobs";
 import { postJobs } from "./post-jobs";
-import { zipJobs } from "./zip-jobs";
 
-const jobs = { ...cipherJobs, ...hashJobs, ...journalJobs, ...postJobs, ...zipJobs };
+const jobs = { ...cipherJobs, ...hashJobs, ...journalJobs, ...postJobs };
 
 export type WorkerJobs = typeof jobs;
 
