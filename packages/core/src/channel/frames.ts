@@ -5,6 +5,8 @@ const HEADER_BYTES = 8;
 
 /** The most that a peer may send at once before it is admitted. */
 const SMALL_FRAME_BYTES = 16 * 1024;
+/** After this many small frames in a row the large buffer goes: a host has one for each member. */
+const QUIET_FRAMES = 4;
 
 /**
  * The length stands twice, once inverted: a damaged length would otherwise leave the reader
@@ -25,6 +27,7 @@ export class FrameReader {
   private body = NO_BYTES;
   private bodyLength: number | undefined;
   private filled = 0;
+  private smallFrames = 0;
 
   constructor(public onFrame: (frame: Uint8Array) => void) {}
 
@@ -58,6 +61,8 @@ export class FrameReader {
     const length = header.getUint32(0);
     if (length !== ~header.getUint32(4) >>> 0) throw new Failure("bad-record", "damaged length");
     if (length === 0 || length > this.maxBytes) throw new Failure("bad-record", `${length} bytes`);
+    this.smallFrames = length > SMALL_FRAME_BYTES ? 0 : this.smallFrames + 1;
+    if (this.smallFrames === QUIET_FRAMES) this.body = NO_BYTES;
     this.bodyLength = length;
     this.filled = 0;
   }
