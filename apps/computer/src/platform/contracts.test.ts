@@ -1,3 +1,4 @@
+import { base64Contract } from "@dfs/core/contracts/base64";
 import { clockContract } from "@dfs/core/contracts/clock";
 import { appCryptoContract } from "@dfs/core/contracts/crypto";
 import { databaseContract } from "@dfs/core/contracts/database";
@@ -17,6 +18,7 @@ async function platform() {
   return created;
 }
 
+base64Contract("Node", platform);
 clockContract("Node", platform);
 appCryptoContract("Node", async () => (await platform()).crypto);
 databaseContract("Node", async () => (await platform()).database);

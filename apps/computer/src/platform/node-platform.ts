@@ -5,6 +5,7 @@ import { Failure } from "@dfs/core/failure";
 import { LIMITS } from "@dfs/core/limits";
 import type { Platform } from "@dfs/core/ports/platform";
 import { createSystemClock } from "@dfs/core/ports/system-clock";
+import { base64 } from "./base64";
 import { createNodeCrypto } from "./crypto";
 import { openDatabase } from "./database";
 import { createNodeDiscovery } from "./discovery";
@@ -70,6 +71,7 @@ export async function createNodePlatform(options: NodePlatformOptions = {}): Pro
     },
     clock: createSystemClock(() => setImmediate()),
     crypto: createNodeCrypto(),
+    base64,
     sockets: createNodeSockets(bind),
     network: createNodeNetwork(bind),
     discovery: createNodeDiscovery(bind),

@@ -18,7 +18,7 @@ async function startApp(): Promise<AppClient> {
     thumbnail,
     archives: createArchives(),
   };
-  const app = await createApp(platform, { guestPage: unpackPage(packedPage) });
+  const app = await createApp(platform, { guestPage: unpackPage(packedPage, platform.base64) });
   const stopFollowing = followAppLife(app, platform.clock);
   try {
     await app.start();

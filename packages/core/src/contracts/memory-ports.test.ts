@@ -1,5 +1,7 @@
+import { base64 } from "@scure/base";
 import { onTestFinished } from "vitest";
 import { World } from "../testing/world";
+import { base64Contract } from "./base64";
 import { clockContract } from "./clock";
 import { appCryptoContract } from "./crypto";
 import { databaseContract } from "./database";
@@ -25,6 +27,7 @@ function twoDevices() {
 
 const name = "in memory";
 
+base64Contract(name, () => ({ base64 }));
 clockContract(name, () => twoDevices().one);
 appCryptoContract(name, () => twoDevices().one.crypto);
 databaseContract(name, () => twoDevices().one.database);

@@ -1,5 +1,6 @@
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
 import type { Archives } from "./archives";
+import type { Base64 } from "./base64";
 import type { Clock } from "./clock";
 import type { AppCrypto } from "./crypto";
 import type { Discovery } from "./discovery";
@@ -38,6 +39,7 @@ export interface Platform {
   folders: Folders;
   clock: Clock;
   crypto: AppCrypto;
+  base64: Base64;
   sockets: Sockets;
   network: Network;
   discovery: Discovery;

@@ -1,3 +1,4 @@
+import { base64 } from "@scure/base";
 import type { Pick } from "../api/drafts";
 import type { EngineEvent } from "../api/events";
 import type { Question } from "../api/questions";
@@ -122,6 +123,7 @@ export class TestDevice {
       defaultName: this.name,
       folders: { inbox: INBOX, scratch: "/scratch", vault: "/vault" },
       clock: life,
+      base64,
       crypto: { ...crypto, createHasher: (size) => trackHasher(life, crypto.createHasher(size)) },
       files: this.disk.filesFor(life),
       database: this.storage.database,

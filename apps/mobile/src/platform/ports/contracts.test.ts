@@ -1,3 +1,4 @@
+import { base64Contract } from "@dfs/core/contracts/base64";
 import { clockContract } from "@dfs/core/contracts/clock";
 import { appCryptoContract } from "@dfs/core/contracts/crypto";
 import { databaseContract } from "@dfs/core/contracts/database";
@@ -10,6 +11,7 @@ import { SYSTEMS, startPlatform } from "../../../rig/testing/phone";
 const host = "127.0.0.1";
 
 appCryptoContract("phone", async () => (await startPlatform()).crypto);
+base64Contract("phone", () => startPlatform());
 clockContract("phone", async () => ({
   clock: (await startPlatform()).clock,
 }));

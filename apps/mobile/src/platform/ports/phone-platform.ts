@@ -1,6 +1,7 @@
 import type { Platform } from "@dfs/core/ports/platform";
 import { newId } from "@dfs/core/util/ids";
 import { deviceName, modelName } from "expo-device";
+import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import { clock } from "./clock";
 import { crypto } from "./crypto";
 import { openDatabase } from "./database";
@@ -28,6 +29,7 @@ export function createPhonePlatform(): Platform {
     },
     clock,
     crypto,
+    base64: { encode: fromByteArray, decode: toByteArray },
     sockets,
     network,
     discovery,

@@ -1,6 +1,6 @@
-import { base64 } from "@scure/base";
 import { Failure, type FailureCode } from "../../failure";
-import type { Clock } from "../../ports/clock";
+import type { Platform } from "../../ports/platform";
+import { NO_BYTES } from "../../util/bytes";
 import { Emitter } from "../../util/emitter";
 import { Batch } from "../batch";
 import { ROOM_LIMITS } from "../limits";
@@ -30,10 +30,10 @@ export class FeedKeeper {
   private thumbnailCount = 0;
 
   constructor(
-    private readonly clock: Clock,
+    private readonly platform: Pick<Platform, "clock" | "base64">,
     private readonly store: RoomStore,
   ) {
-    this.batch = new Batch(clock, (drops) =>
+    this.batch = new Batch(platform.clock, (drops) =>
       this.changes.emit(drops.map((drop) => ({ drop, isRevised: this.revised.delete(drop) }))),
     );
     const totals = store.thumbnailTotals();
@@ -70,7 +70,7 @@ export class FeedKeeper {
       ...fresh,
       roomId: this.store.row.id,
       number: this.drops.size + 1,
-      createdAt: this.clock.now(),
+      createdAt: this.platform.clock.now(),
       withdrawnItems: [],
       withdrawn: false,
     };
@@ -115,6 +115,12 @@ export class FeedKeeper {
     return drop.withdrawnItems.has(index) ? null : this.store.thumbnail(drop.id, index);
   }
 
+  /** Empty if there is none. */
+  thumbnailBytes(drop: HostedDrop, index: number): Uint8Array {
+    const jpeg = this.thumbnail(drop, index);
+    return jpeg ? this.platform.base64.decode(jpeg) : NO_BYTES;
+  }
+
   /** They come in order. An index past the last item says that no more will. */
   addThumbnail(drop: HostedDrop, index: number, jpeg: Uint8Array | null): void {
     if (index < drop.thumbnailsUpTo || drop.thumbnailsUpTo === drop.items.length) return;
@@ -125,7 +131,7 @@ export class FeedKeeper {
       this.thumbnailCount < ROOM_LIMITS.thumbnails;
     if (drop.row.withdrawn || (!isUsable && index < drop.items.length)) return;
     try {
-      this.store.addThumbnail(drop.id, index, isUsable ? base64.encode(jpeg) : null);
+      this.store.addThumbnail(drop.id, index, isUsable ? this.platform.base64.encode(jpeg) : null);
       if (isUsable) this.thumbnailCount++;
     } catch {
       // On a full disk the photo goes without.

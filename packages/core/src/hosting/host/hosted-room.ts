@@ -63,7 +63,7 @@ export class HostedRoom implements OpenRoom {
       onExpired: () => void this.end("code-expired").catch(ignore),
     });
     this.news = new Batch(clock, () => this.tellRoom());
-    this.keeper = new FeedKeeper(clock, store);
+    this.keeper = new FeedKeeper(context.platform, store);
     this.keeper.changes.subscribe((changes) => this.tellFeed(changes));
     const pace = () => paceFor(this.membership.sessions.size);
     this.uploads = new Uploads(context, store.row, this.keeper, pace);

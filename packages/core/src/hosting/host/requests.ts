@@ -1,4 +1,3 @@
-import { base64 } from "@scure/base";
 import type { DeviceLabel } from "../../api/devices";
 import type { Lane } from "../../channel/lane";
 import { Failure, toFailure } from "../../failure";
@@ -82,9 +81,7 @@ export function serveRequests(session: Session, room: RequestTargets): void {
 
   main.on(
     wire.GetThumbnail,
-    aboutDrop((drop, lane, { index }) =>
-      sendPieces(lane, base64.decode(feed.thumbnail(drop, index) ?? "")),
-    ),
+    aboutDrop((drop, lane, { index }) => sendPieces(lane, feed.thumbnailBytes(drop, index))),
   );
 
   main.on(

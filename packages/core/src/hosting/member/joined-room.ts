@@ -1,4 +1,3 @@
-import { base64 } from "@scure/base";
 import type { EngineContext } from "../../engine-context";
 import { Failure, type FailureCode } from "../../failure";
 import type { Cancel } from "../../ports/clock";
@@ -98,7 +97,7 @@ export class JoinedRoom implements OpenRoom {
   async thumbnail(dropId: string, index: number): Promise<string | null> {
     if (this.hidden.of(dropId).has(index)) return null;
     const jpeg = await this.client.thumbnail(dropId, index);
-    return jpeg && base64.encode(jpeg);
+    return jpeg && this.context.platform.base64.encode(jpeg);
   }
 
   async text(dropId: string, index: number): Promise<string> {
