@@ -97,6 +97,11 @@ export class Channel {
     this.heartbeat.setPatience(ms);
   }
 
+  /** Smaller records, and fewer bytes waiting to leave, for one of many busy channels. */
+  setChunkBytes(bytes: number): void {
+    this.writer.chunkBytes = bytes;
+  }
+
   /** Name its id in a message, in whose handler the other side calls `acceptLane`. */
   openLane(): Lane {
     this.nextLaneId += 2;

@@ -12,7 +12,7 @@ import {
 } from "./records";
 
 /** Keeps the socket busy while the next chunk is read and sealed. */
-const HIGH_WATER_BYTES = 2 * CHUNK_BYTES + 64 * 1024;
+const highWaterFor = (chunkBytes: number) => 2 * chunkBytes + 64 * 1024;
 /** Only a peer that asks for replies and never reads them gets this far. */
 const MAX_QUEUED_BYTES = 64 * CHUNK_BYTES;
 /** A UTF-16 unit takes at most three bytes of UTF-8. */
@@ -20,6 +20,8 @@ const MAX_TEXT_LENGTH = Math.floor(LIMITS.messageBytes / 3) - MESSAGES_PER_RECOR
 
 /** Packs messages into records. While a write is under way, new ones gather in the next record. */
 export class RecordWriter {
+  /** A record is full with this much payload. */
+  chunkBytes = CHUNK_BYTES;
   private envelopes: string[] = [];
   private payloads: Uint8Array[] = [];
   private textLength = 0;
@@ -35,7 +37,7 @@ export class RecordWriter {
   ) {}
 
   get hasRoom(): boolean {
-    return this.queuedBytes + this.payloadBytes + this.textLength < HIGH_WATER_BYTES;
+    return this.queuedBytes + this.payloadBytes + this.textLength < highWaterFor(this.chunkBytes);
   }
 
   add(envelope: Envelope): void {
@@ -55,7 +57,7 @@ export class RecordWriter {
     if (bytes.length > 0) this.payloads.push(bytes);
     this.payloadBytes += bytes.length;
 
-    if (this.payloadBytes === CHUNK_BYTES) this.flush();
+    if (this.payloadBytes >= this.chunkBytes) this.flush();
     else this.flushWhenIdle();
   }
 

@@ -214,3 +214,25 @@ test("no name in a QR session tells a guest of another, yet the host tells them 
   await host.api.rename(roomId, "Phone");
   expect(await seenBy(guest)).toEqual(["Phone", "Tablet", "Tablet"]);
 });
+
+test("a QR guest's drop numbers have no gaps for other guests, and last through a restart", async () => {
+  const { world, clock, host, roomId } = await openRoom("qr");
+  const [other, guest] = [
+    await world.member("Tablet", host.link),
+    await world.member("Phone", host.link),
+  ];
+  const withdrawn = await host.drop({ text: "first" });
+  await other.drop({ text: "hidden" });
+  const ids = [await guest.drop({ text: "second" }), await host.drop({ text: "third" })];
+  const numbers = async () => {
+    await clock.advance(20_000);
+    return ids.map((id) => guest.drops.get(id).number);
+  };
+  expect(await numbers()).toEqual([2, 3]);
+
+  await host.api.withdraw(roomId, withdrawn);
+  await host.halt();
+  await host.boot();
+  ids.push(await host.drop({ text: "fourth" }));
+  expect(await numbers()).toEqual([2, 3, 4]);
+});

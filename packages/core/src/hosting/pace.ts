@@ -7,8 +7,8 @@ const FEW_MEMBERS = 8;
 
 export interface Pace {
   chunkBytes: number;
-  /** How much may be in flight on one lane. */
-  windowBytes: number;
+  /** How much may be in flight on a lane that has brought this much so far. */
+  windowAfter(arrivedBytes: number): number;
   isCrowded: boolean;
 }
 
@@ -16,14 +16,27 @@ export interface Pace {
  * The host holds a few chunks for every open lane. In a crowd they shrink, so that its memory
  * stays bounded without one member ever waiting for another. Its link is the limit then anyway.
  */
-export function paceFor(onlineMembers: number): Pace {
-  const halvings = Math.max(Math.ceil(Math.log2(onlineMembers / FEW_MEMBERS)), 0);
-  const chunkBytes = Math.max(CHUNK_BYTES >> halvings, SMALLEST_CHUNK_BYTES);
-  const windowBytes = Math.max((halvings === 0 ? 8 : 4) * chunkBytes, CHUNK_BYTES / 2);
-  return { chunkBytes, windowBytes, isCrowded: halvings > 1 };
+export function paceFor(online: readonly { busy: boolean }[], receiver: DevicePlatform): Pace {
+  const busyCount = online.filter(({ busy }) => busy).length;
+  return {
+    chunkBytes: chunkAmong(online.length),
+    // Everyone may start at once, so a lane grows into the room that idle members leave.
+    windowAfter: (arrivedBytes) =>
+      Math.min(
+        windowAmong(online.length, receiver) + arrivedBytes,
+        windowAmong(busyCount, receiver),
+      ),
+    isCrowded: online.length > 2 * FEW_MEMBERS,
+  };
 }
 
-/** Credit is slow and dear for a browser to return, so outside a crowd it gives more at a time. */
-export function downloadWindowFor(pace: Pace, platform: DevicePlatform): number {
-  return pace.windowBytes * (platform === "browser" && !pace.isCrowded ? 4 : 1);
+function chunkAmong(members: number): number {
+  const halvings = Math.max(Math.ceil(Math.log2(members / FEW_MEMBERS)), 0);
+  return Math.max(CHUNK_BYTES >> halvings, SMALLEST_CHUNK_BYTES);
+}
+
+function windowAmong(members: number, receiver: DevicePlatform): number {
+  if (members > FEW_MEMBERS) return 2 * chunkAmong(members);
+  // Credit is slow and dear for a browser to return, so it gives more at a time.
+  return (receiver === "browser" ? 32 : 8) * CHUNK_BYTES;
 }

@@ -29,7 +29,7 @@ interface PullServices {
   clock: Clock;
   sink: ItemSink;
   onChange(item: Item): void;
-  windowBytes: number;
+  windowAfter(arrivedBytes: number): number;
 }
 
 /** The receiving end of one lane. */
@@ -56,7 +56,7 @@ export class Pull {
     private readonly services: PullServices,
     private readonly memory: PullMemory,
   ) {
-    this.reporter = new Reporter(lane, services.clock, services.windowBytes);
+    this.reporter = new Reporter(lane, services.clock, services.windowAfter);
   }
 
   async run(wanted: readonly Item[]): Promise<void> {

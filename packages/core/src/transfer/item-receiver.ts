@@ -13,8 +13,8 @@ export interface ItemReceiverOptions {
   clock: Clock;
   sink: ItemSink;
   onChange(item: Item): void;
-  /** How much may be in flight and in memory. At least one chunk. */
-  windowBytes?: number;
+  /** How much may be in flight and in memory, once a lane has brought this much. */
+  windowAfter?(arrivedBytes: number): number;
 }
 
 /** Fetches items from an `ItemSender`, checks each hash and hands them to a sink. */
@@ -38,8 +38,8 @@ export class ItemReceiver {
    * fails, after all writes have ended. Call it again, with a new lane, to resume.
    */
   pull(lane: Lane, wanted: readonly Item[] = this.items): Promise<void> {
-    const { windowBytes = 8 * CHUNK_BYTES, ...services } = this.options;
-    const pull = new Pull(lane, { ...services, windowBytes }, this.memory);
+    const { windowAfter = () => 8 * CHUNK_BYTES, ...services } = this.options;
+    const pull = new Pull(lane, { ...services, windowAfter }, this.memory);
     const pulling = this.last.then(() => pull.run(wanted));
     this.last = pulling.catch(ignore);
     return pulling;

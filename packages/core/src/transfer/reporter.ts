@@ -16,13 +16,14 @@ export class Reporter {
   private report: BodyOf<typeof Report>;
   private sentCredit = 0;
   private sentAt = 0;
+  private refunded = 0;
 
   constructor(
     private readonly lane: Lane,
     private readonly clock: Clock,
-    private readonly windowBytes: number,
+    private readonly windowAfter: (arrivedBytes: number) => number,
   ) {
-    this.report = { credit: windowBytes, staged: [], done: [], failed: [] };
+    this.report = { credit: windowAfter(0), staged: [], done: [], failed: [] };
   }
 
   get credit(): number {
@@ -52,11 +53,14 @@ export class Reporter {
   }
 
   refund(cost: number): void {
-    this.report.credit += cost;
+    this.refunded += cost;
+    const windowBytes = this.windowAfter(this.refunded);
+    // Credit cannot be taken back when the window shrinks.
+    this.report.credit = Math.max(this.credit, this.refunded + windowBytes);
     const untold = this.credit - this.sentCredit;
-    if (untold < LEAST_CREDIT_STEP) return;
+    if (untold < Math.min(LEAST_CREDIT_STEP, windowBytes / 2)) return;
     const isStale = Math.abs(this.clock.now() - this.sentAt) >= PROGRESS_MS;
-    if (isStale || untold >= this.windowBytes / REPORTS_PER_WINDOW) this.flush();
+    if (isStale || untold >= windowBytes / REPORTS_PER_WINDOW) this.flush();
   }
 
   flush(): void {

@@ -51,7 +51,12 @@ export class FeedKeeper {
   }
 
   list(): HostedDrop[] {
-    return [...this.drops.values()].filter((drop) => !drop.row.withdrawn);
+    return this.history().filter((drop) => !drop.row.withdrawn);
+  }
+
+  /** Withdrawn ones included. */
+  history(): HostedDrop[] {
+    return [...this.drops.values()];
   }
 
   /** Holds a place for a list that is still coming, and returns the way to free it. */

@@ -46,6 +46,8 @@ export class HostedRoom implements OpenRoom {
   private readonly own: OwnDrops;
   private readonly news: Batch<void>;
   private readonly stopWatching: Cancel;
+  private readonly pace = () =>
+    paceFor([...this.membership.sessions.values()], this.context.platform.kind);
   private toldRoster = "";
   private readonly lifetime: Lifetime;
   private ending: { code: FailureCode | null; done: Promise<void> } | undefined;
@@ -65,9 +67,8 @@ export class HostedRoom implements OpenRoom {
     this.news = new Batch(clock, () => this.tellRoom());
     this.keeper = new FeedKeeper(context.platform, store);
     this.keeper.changes.subscribe((changes) => this.tellFeed(changes));
-    const pace = () => paceFor(this.membership.sessions.size);
-    this.uploads = new Uploads(context, store.row, this.keeper, pace);
-    this.downloads = new Downloads(context, store.row, pace);
+    this.uploads = new Uploads(context, store.row, this.keeper, this.pace);
+    this.downloads = new Downloads(context, store.row, this.pace);
     this.own = new OwnDrops(context, store.row, this.keeper);
     this.stopWatching = context.departures.subscribe((file) => this.takeOutFile(file));
     this.membership = new Membership(context, store, {
@@ -190,8 +191,12 @@ export class HostedRoom implements OpenRoom {
       member: () => found(this.membership.roster.get(session.memberId)),
       readText: (drop, index, lane) => readDropText(this.context.platform, drop, index, lane),
       withdraw: (drop, indexes) => this.takeOut(drop, indexes),
-      onActivity: () => this.lifetime.used(),
+      onActivity: () => {
+        session.channel.setChunkBytes(this.pace().chunkBytes);
+        this.lifetime.used();
+      },
     });
+    session.count(feed.history());
     const everything = feed.list().map((drop) => ({ drop, isRevised: true }));
     session.tell(everything, { locked: this.store.row.locked, members: this.membership.members() });
     this.toldRoster = "";

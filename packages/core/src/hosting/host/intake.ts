@@ -45,7 +45,7 @@ export class Intake {
       crypto: this.context.crypto,
       clock: this.context.platform.clock,
       sink,
-      windowBytes: this.pace().windowBytes,
+      windowAfter: (arrivedBytes) => this.pace().windowAfter(arrivedBytes),
       onChange: (item) => {
         record.itemChanged(item);
         if (item.status === "failed") feed.revise(drop);
@@ -148,7 +148,7 @@ export class Intake {
   private repeatOutcome(lane: Lane): void {
     if (!this.drop.items.every(isSettled)) throw new Failure("cancelled");
     lane.send(UploadAccepted, {});
-    const reporter = new Reporter(lane, this.context.platform.clock, 0);
+    const reporter = new Reporter(lane, this.context.platform.clock, () => 0);
     for (const item of this.drop.items) reporter.settled(item);
     reporter.flush();
     lane.close();

@@ -40,7 +40,7 @@ export class Membership {
     const host = { id, name: this.store.row.hostName, platform: profile.platform };
     const others = this.roster.list().map(({ id, name, platform }) => {
       const session = this.sessions.get(id);
-      return { id, name, platform, isHost: false, online: !!session, busy: !!session?.transfers };
+      return { id, name, platform, isHost: false, online: !!session, busy: !!session?.busy };
     });
     return [{ ...host, isHost: true, online: true, busy: false }, ...others];
   }

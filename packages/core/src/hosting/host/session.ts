@@ -21,6 +21,8 @@ export class Session {
   private lanes = 0;
   /** Only the latest state of each waits, so a member who reads slowly costs no more memory. */
   private readonly untold = new Map<HostedDrop, boolean>();
+  /** A QR guest gets numbers without gaps, since those would tell of other guests' drops. */
+  private readonly guestNumbers = new Map<HostedDrop, number>();
   private untoldRoster: RosterNews | undefined;
   private isCaughtUp = false;
   private isWaiting = false;
@@ -32,6 +34,10 @@ export class Session {
 
   get memberId(): string {
     return this.channel.peer.id;
+  }
+
+  get busy(): boolean {
+    return this.transfers > 0;
   }
 
   /** In a QR session a guest knows of nothing but the host's drops and their own. */
@@ -47,8 +53,18 @@ export class Session {
     return lane;
   }
 
+  /** Numbers the drops that are new. Begin with all there ever were, so that a number lasts. */
+  count(drops: readonly HostedDrop[]): void {
+    const numbers = this.guestNumbers;
+    if (this.mode === "room") return;
+    for (const drop of drops) {
+      if (this.sees(drop) && !numbers.has(drop)) numbers.set(drop, numbers.size + 1);
+    }
+  }
+
   /** The first call brings the whole feed. */
   tell(changes: readonly FeedChange[], roster?: RosterNews): void {
+    this.count(changes.map(({ drop }) => drop));
     for (const { drop, isRevised } of changes) {
       if (this.sees(drop)) this.untold.set(drop, isRevised || this.untold.get(drop) === true);
     }
@@ -69,8 +85,9 @@ export class Session {
       this.untold.delete(drop);
       const posted = drop.posted();
       const senderName = this.shownName(posted.senderId, posted.senderName);
+      const number = this.guestNumbers.get(drop) ?? posted.number;
       if (drop.row.withdrawn) lane.send(Unpost, { dropId: drop.id });
-      else if (isRevised) lane.send(Post, { drop: { ...posted, senderName } });
+      else if (isRevised) lane.send(Post, { drop: { ...posted, senderName, number } });
       else progress.push([drop.id, posted.arrivedBytes, posted.thumbnailsUpTo]);
     }
     if (progress.length > 0) lane.send(Progress, { drops: progress });

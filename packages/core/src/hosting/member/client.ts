@@ -14,7 +14,7 @@ import type { FeedItem } from "../feed";
 import { feedItemOf } from "../feed-items";
 import { ROOM_LIMITS } from "../limits";
 import { GetText, GetThumbnail, ListItems, Withdraw } from "../messages";
-import { downloadWindowFor, paceFor } from "../pace";
+import { paceFor } from "../pace";
 import type { ClientEvent, ClientOptions, RoomClient } from "./client-types";
 import { Connection } from "./connection";
 import { FeedMirror } from "./feed-mirror";
@@ -26,7 +26,10 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
   const { crypto } = options;
   const events = new Emitter<ClientEvent>();
   const pace = () =>
-    paceFor(connection.state.members.filter(({ online, isHost }) => online && !isHost).length);
+    paceFor(
+      connection.state.members.filter(({ online, isHost }) => online && !isHost),
+      options.platform,
+    );
   const jobs = new Jobs(() => pace().isCrowded);
   const lists = new Map<string, { items: Promise<FeedItem[]>; unavailable: number }>();
 
@@ -137,7 +140,7 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
         crypto,
         clock: options.clock,
         sink,
-        windowBytes: downloadWindowFor(pace(), options.platform),
+        windowAfter: (arrivedBytes) => pace().windowAfter(arrivedBytes),
         onChange: (item) => job.onItem?.(item),
       });
       const size = totalSize(items) > CHUNK_BYTES ? "large" : "small";
