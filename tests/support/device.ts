@@ -8,7 +8,14 @@ const inCheckout = (path: string) => fileURLToPath(new URL(`../../${path}`, impo
 
 /** Programs that take the arguments of `dfs`. `DFS_PROGRAM` names another build to test. */
 export const COMMAND = [process.execPath, process.env.DFS_PROGRAM ?? inCheckout("bin/dfs.js")];
-export const PHONE_RIG = [process.execPath, "--jitless", inCheckout("apps/mobile/rig/dfs.js")];
+/** Hermes's is 4 MiB on any phone. V8 sizes its own by the machine, up to 64 MiB twice over. */
+export const HERMES_YOUNG_GENERATION = "--max-semi-space-size=4";
+export const PHONE_RIG = [
+  process.execPath,
+  "--jitless",
+  HERMES_YOUNG_GENERATION,
+  inCheckout("apps/mobile/rig/dfs.js"),
+];
 
 export interface DeviceOptions {
   /** Without one, the device binds to loopback. */

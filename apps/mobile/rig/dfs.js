@@ -1,4 +1,4 @@
-// `dfs` over the phone's adapters. Run it with `node --jitless`, as a phone has no JIT.
+// `dfs` over the phone's adapters. docs/phone.md has the flags that make Node more like a phone.
 import { pathToFileURL } from "node:url";
 import { cached } from "../../../bin/build-cache.js";
 
