@@ -1,10 +1,11 @@
 import { createHash } from "node:crypto";
 import { gunzipSync } from "node:zlib";
+import { base64 } from "@scure/base";
 import { expect, it } from "vitest";
 import { buildGuestPage } from "./build.js";
 import { unpackPage } from "./src/packed-page";
 
-const page = unpackPage(JSON.parse(JSON.stringify(await buildGuestPage())));
+const page = unpackPage(JSON.parse(JSON.stringify(await buildGuestPage())), base64);
 const html = gunzipSync(page.gzipped).toString();
 
 it("stays under 150 KB gzipped", () => {
