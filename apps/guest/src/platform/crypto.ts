@@ -10,6 +10,7 @@ import { handOver } from "./hand-over";
 import { recordBuffers } from "./record-buffers";
 import { createScriptHasher } from "./script-hasher";
 import { SpareBuffers } from "./spare-buffers";
+import { keepWireForm } from "./wire-form";
 import { createWorkerPool } from "./workers";
 
 /** Below this, the trip to a worker costs more than the work. */
@@ -33,9 +34,11 @@ function createChaCha(key: Uint8Array): Cipher {
     },
     open(nonce, sealed, ad) {
       const bytes = recordBuffers.fill([sealed]);
-      return bytes.length < WORKER_BYTES
-        ? openInPlace({ key, nonce, ad }, bytes)
-        : nextCipherWorker().open({ key, nonce, ad }, handOver(bytes));
+      const opening =
+        bytes.length < WORKER_BYTES
+          ? openInPlace({ key, nonce, ad }, bytes)
+          : nextCipherWorker().open({ key, nonce, ad }, handOver(bytes));
+      return keepWireForm({ key, nonce }, sealed, opening);
     },
   };
 }

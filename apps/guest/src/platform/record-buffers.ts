@@ -7,7 +7,10 @@ export const RECORD_BYTES = CHUNK_BYTES + 4096;
 /** The cipher works in these. Each comes back once it is copied into a POST or a Blob. */
 export const recordBuffers = new SpareBuffers(RECORD_BYTES);
 
-/** For a received chunk that nobody reads again. Only a full one has its record to itself. */
+/** Only a full chunk is sure to have its record to itself. */
+export const fillsRecord = (chunk: Uint8Array) => chunk.length === CHUNK_BYTES;
+
+/** For a received chunk that nobody reads again. */
 export function releaseChunk(chunk: Uint8Array): void {
-  if (chunk.length === CHUNK_BYTES) recordBuffers.giveBack(chunk);
+  if (fillsRecord(chunk)) recordBuffers.giveBack(chunk);
 }

@@ -3,13 +3,14 @@ import { ignore } from "@dfs/core/util/ignore";
 import type { Remote } from "comlink";
 import { handOver } from "../platform/hand-over";
 import { SpareBuffers } from "../platform/spare-buffers";
+import { copyWireForm } from "../platform/wire-form";
 import { type JobWorker, startWorker } from "../platform/workers";
-import type { JournalKey } from "../worker/journal-jobs";
+import type { JournalKey, SealedPiece } from "../worker/journal-jobs";
 import type { WorkerJobs } from "../worker/main";
 import type { Piece } from "./piece";
 
 const MIB = 1024 * 1024;
-const SEGMENT_BYTES = 8 * MIB;
+const SEGMENT_BYTES = 16 * MIB;
 const SEGMENTS_IN_FLIGHT = 4;
 /** A browser frees a stored Blob's memory late, but at once when its worker ends. */
 const BYTES_PER_WORKER = 128 * MIB;
@@ -35,12 +36,13 @@ export function keepJournals(names: string[]): Promise<void> {
 }
 
 /**
- * An encrypted copy of a download in IndexedDB, from which a reloaded page goes on. Where the
- * browser refuses to store it, the download goes on without.
+ * A copy of a download in IndexedDB, from which a reloaded page goes on. It keeps the bytes
+ * encrypted as they came, since a second cipher would slow a download by a tenth. Where the browser
+ * refuses to store it, the download goes on without.
  */
 export class Journal {
-  private pieces: Piece[] = [];
-  private segment: Uint8Array | undefined;
+  private pieces: SealedPiece[] = [];
+  private segment: Uint8Array<ArrayBuffer> | undefined;
   private bytes = 0;
   private nextNumber = 0;
   private readonly writes: Promise<void>[] = [];
@@ -64,12 +66,13 @@ export class Journal {
     }
   }
 
-  /** Copies the bytes before it returns its promise. */
+  /** Takes bytes as the channel gave them, and is done with them before it returns its promise. */
   async add(piece: Piece, bytes: Uint8Array): Promise<void> {
     if (this.isClosed) return;
-    this.pieces.push(piece);
     this.segment ??= this.buffers.take();
-    this.segment.set(bytes, this.bytes);
+    const place = copyWireForm(bytes, this.segment.subarray(this.bytes));
+    if (!place) return;
+    this.pieces.push({ ...piece, place });
     this.bytes += bytes.length;
     if (this.bytes < SEGMENT_BYTES) return;
 

@@ -2,6 +2,7 @@ import "../testing/thread-workers";
 import { randomBytes } from "node:crypto";
 import { queueItem } from "@dfs/core/transfer/item";
 import { expect, it } from "vitest";
+import { received } from "../testing/received";
 import { Journal } from "./journal";
 import { Spool } from "./spool";
 
@@ -11,7 +12,7 @@ function setUp() {
   const item = (path, size) =>
     queueItem({ type: "file", path, size, modifiedAt: 5, isClip: false }, 0);
   const write = async (target, offset, bytes) =>
-    (await sink.open(target)).write(offset, Buffer.from(bytes));
+    (await sink.open(target)).write(offset, await received(Buffer.from(bytes)));
   return { spool, sink, item, write, text: async (slot) => (await spool.join([slot])).text() };
 }
 
@@ -46,9 +47,10 @@ it("reads staged bytes back, and goes on after them", async () => {
 
 it("finishes a large download where there is no IndexedDB", async () => {
   const { spool, item, write } = setUp();
-  const chunks = Array.from({ length: 50 }, () => randomBytes(1 << 20));
+  // Less than full chunks, whose buffers are used again: unlike a browser, Node copies them late.
+  const chunks = Array.from({ length: 80 }, () => randomBytes(1e6));
   await spool.restore();
-  for (const [at, chunk] of chunks.entries()) await write(item("a", 50 << 20), at << 20, chunk);
+  for (const [at, chunk] of chunks.entries()) await write(item("a", 80e6), at * 1e6, chunk);
   const blob = await spool.join(["a"]);
   await spool.clear();
   expect(Buffer.from(await blob.arrayBuffer()).equals(Buffer.concat(chunks))).toBe(true);

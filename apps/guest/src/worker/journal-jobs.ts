@@ -1,8 +1,10 @@
 import { fromUtf8, toUtf8 } from "@dfs/core/util/bytes";
-import { chacha12, chacha20poly1305 } from "@noble/ciphers/chacha.js";
+import { chacha20poly1305 } from "@noble/ciphers/chacha.js";
 import { randomBytes } from "@noble/hashes/utils.js";
 import { transfer } from "comlink";
+import { parse, stringify } from "devalue";
 import { type DBSchema, type IDBPDatabase, openDB } from "idb";
+import { type KeystreamPlace, openPartInPlace } from "../platform/chacha";
 import { handOver } from "../platform/hand-over";
 import type { Piece } from "../spool/piece";
 
@@ -12,10 +14,14 @@ export interface JournalKey {
   secret: Uint8Array;
 }
 
+export interface SealedPiece extends Piece {
+  place: KeystreamPlace;
+}
+
 interface Schema extends DBSchema {
   segments: {
     key: [name: string, number: number];
-    value: { piecesNonce: Uint8Array; pieces: Uint8Array; bodyNonce: Uint8Array; body: Blob };
+    value: { nonce: Uint8Array; pieces: Uint8Array; body: Blob };
   };
 }
 
@@ -31,17 +37,19 @@ function database() {
 
 const segmentsOf = (name: string) => IDBKeyRange.bound([name, 0], [name, Infinity]);
 
-// The body needs no tag, since each item's SHA-256 is checked after a resume. Twelve rounds are
-// what Android's storage encryption uses on such hardware.
+// The body needs no tag, since each item's SHA-256 is checked after a resume.
 export const journalJobs = {
-  async putSegment(key: JournalKey, number: number, pieces: Piece[], bytes: Uint8Array) {
-    const piecesNonce = randomBytes(NONCE_BYTES);
-    const bodyNonce = randomBytes(NONCE_BYTES);
+  async putSegment(
+    key: JournalKey,
+    number: number,
+    pieces: SealedPiece[],
+    bytes: Uint8Array<ArrayBuffer>,
+  ) {
+    const nonce = randomBytes(NONCE_BYTES);
     const value = {
-      piecesNonce,
-      pieces: chacha20poly1305(key.secret, piecesNonce).encrypt(toUtf8(JSON.stringify(pieces))),
-      bodyNonce,
-      body: new Blob([chacha12(key.secret, bodyNonce, bytes, bytes)]),
+      nonce,
+      pieces: chacha20poly1305(key.secret, nonce).encrypt(toUtf8(stringify(pieces))),
+      body: new Blob([bytes]),
     };
     const writing = (await database()).transaction("segments", "readwrite", {
       durability: "relaxed",
@@ -53,10 +61,14 @@ export const journalJobs = {
   async getSegment(key: JournalKey, number: number) {
     const value = await (await database()).get("segments", [key.name, number]);
     if (!value) return null;
-    const text = chacha20poly1305(key.secret, value.piecesNonce).decrypt(value.pieces);
-    const pieces: Piece[] = JSON.parse(fromUtf8(text));
+    const text = chacha20poly1305(key.secret, value.nonce).decrypt(value.pieces);
+    const pieces: SealedPiece[] = parse(fromUtf8(text));
     const bytes = new Uint8Array(await value.body.arrayBuffer());
-    chacha12(key.secret, value.bodyNonce, bytes, bytes);
+    let at = 0;
+    for (const { place, length } of pieces) {
+      openPartInPlace(place, bytes.subarray(at, at + length));
+      at += length;
+    }
     return transfer({ pieces, bytes }, [bytes.buffer]);
   },
 
