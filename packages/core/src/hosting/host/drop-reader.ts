@@ -1,9 +1,11 @@
 import { hex } from "@scure/base";
-import { sql } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import type { Lane } from "../../channel/lane";
 import { Failure } from "../../failure";
 import type { FileReader } from "../../ports/files";
 import type { Platform } from "../../ports/platform";
+import { prepared } from "../../storage/prepared";
+import { receivedFiles } from "../../storage/schema";
 import type { StoredItem } from "../../storage/transfer-items";
 import { stagingFolderOf } from "../../transfer/inbox-sink";
 import { type ItemReader, pickedSource } from "../../transfer/item-source";
@@ -15,6 +17,14 @@ import type { HostedDrop } from "./hosted-drop";
 
 /** Some disks keep dates in steps of two seconds. */
 const DATE_SLACK_MS = 2000;
+
+const publicFileById = prepared((database) =>
+  database
+    .select({ uri: receivedFiles.localUri, receivedAt: receivedFiles.receivedAt })
+    .from(receivedFiles)
+    .where(and(eq(receivedFiles.id, sql.placeholder("id")), not(receivedFiles.isPrivate)))
+    .prepare(),
+);
 
 /** Runs a read of the disk when its turn comes. Nothing that waits for a member may take one. */
 export type DiskTurn = <Result>(read: () => Promise<Result>) => Promise<Result>;
@@ -127,11 +137,9 @@ class RelayReader implements ItemReader {
   private async openSaved(): Promise<FileReader> {
     const { database, files } = this.platform;
     const id = itemId(this.drop.row.transferId ?? "", this.index);
-    const [entry] = database.values<[string, number]>(
-      sql`select local_uri, received_at from received_files where id = ${id} and not is_private`,
-    );
+    const [entry] = publicFileById(database).all({ id });
     if (!entry) throw new Failure("source-missing");
-    const [uri, receivedAt] = entry;
+    const { uri, receivedAt } = entry;
     const reader = await files.openReader(uri);
     // A disk that cannot keep the sender's date has the time of writing.
     const isNewer = reader.modifiedAt > Math.max(this.modifiedAt, receivedAt) + DATE_SLACK_MS;

@@ -1,11 +1,24 @@
-import { and, asc, count, eq, max } from "drizzle-orm";
+import { and, asc, count, eq, max, type Placeholder, sql } from "drizzle-orm";
 import type { Database } from "../../ports/platform";
 import { inTransaction } from "../../storage/database";
+import { prepared } from "../../storage/prepared";
 import { hostedRooms, roomDrops, roomMembers, roomThumbnails } from "../schema";
 
 export type HostedRow = typeof hostedRooms.$inferSelect;
 export type MemberRow = typeof roomMembers.$inferSelect;
 export type DropRow = typeof roomDrops.$inferSelect;
+
+const ofDrop = (roomId: string | Placeholder, dropId: string | Placeholder) =>
+  and(eq(roomThumbnails.roomId, roomId), eq(roomThumbnails.dropId, dropId));
+
+const thumbnailAt = prepared((database) => {
+  const isInDrop = ofDrop(sql.placeholder("roomId"), sql.placeholder("dropId"));
+  return database
+    .select({ jpeg: roomThumbnails.jpeg })
+    .from(roomThumbnails)
+    .where(and(isInDrop, eq(roomThumbnails.position, sql.placeholder("position"))))
+    .prepare();
+});
 
 /** All that a host keeps of one room. A write that fails throws a `Failure`. */
 export class RoomStore {
@@ -70,13 +83,14 @@ export class RoomStore {
     const isIt = and(eq(roomDrops.roomId, this.row.id), eq(roomDrops.id, id));
     this.write(() => {
       this.database.update(roomDrops).set(changes).where(isIt).run();
-      if (changes.withdrawn) this.database.delete(roomThumbnails).where(this.ofDrop(id)).run();
+      if (changes.withdrawn)
+        this.database.delete(roomThumbnails).where(ofDrop(this.row.id, id)).run();
     });
   }
 
   thumbnail(dropId: string, position: number): string | null {
-    const isIt = and(this.ofDrop(dropId), eq(roomThumbnails.position, position));
-    return this.database.select().from(roomThumbnails).where(isIt).get()?.jpeg ?? null;
+    const [row] = thumbnailAt(this.database).all({ roomId: this.row.id, dropId, position });
+    return row?.jpeg ?? null;
   }
 
   addThumbnail(dropId: string, position: number, jpeg: string | null): void {
@@ -94,9 +108,5 @@ export class RoomStore {
       .groupBy(dropId)
       .all();
     return new Map(rows.map((row) => [row.dropId, { count: row.count, last: row.last ?? 0 }]));
-  }
-
-  private ofDrop(dropId: string) {
-    return and(eq(roomThumbnails.roomId, this.row.id), eq(roomThumbnails.dropId, dropId));
   }
 }
