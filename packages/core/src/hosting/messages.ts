@@ -16,10 +16,17 @@ const SessionKeySchema = v.pipe(v.string(), v.regex(/^[0-9a-f]{32}$/));
 export const Join = message("join", {
   roomId: v.nullable(IdSchema),
   sessionKey: v.nullable(SessionKeySchema),
+  /** A second connection of a member who is in. */
+  isForDownloads: v.optional(v.boolean(), false),
 });
 export const CodeNeeded = message("code-needed", {});
 export const CodePassed = message("code-passed", {});
-export const Welcome = message("welcome", { roomId: IdSchema, mode: v.picklist(["room", "qr"]) });
+export const Welcome = message("welcome", {
+  roomId: IdSchema,
+  mode: v.picklist(["room", "qr"]),
+  /** Release 0.1.0 leaves it out. */
+  offersDownloadChannel: v.optional(v.boolean(), false),
+});
 export const Rename = message("rename", { name: NameSchema });
 export const Leave = message("leave", {});
 

@@ -72,7 +72,8 @@ export class HostedRoom implements OpenRoom {
     this.own = new OwnDrops(context, store.row, this.keeper);
     this.stopWatching = context.departures.subscribe((file) => this.takeOutFile(file));
     this.membership = new Membership(context, store, {
-      onSession: (session) => this.serve(session),
+      onSession: (session) => this.catchUp(session),
+      onChannel: (session, channel) => this.serve(session, channel),
       onChange: () => this.changed(),
       onName: (memberId, name) => this.relabel(memberId, name),
       onGone: (memberId, reason) => this.uploads.abortFrom(memberId, reason),
@@ -182,9 +183,9 @@ export class HostedRoom implements OpenRoom {
     return drop;
   }
 
-  private serve(session: Session): void {
+  private serve(session: Session, channel: Channel): void {
     const { keeper: feed, uploads, downloads } = this;
-    serveRequests(session, {
+    serveRequests(session, channel, {
       feed,
       uploads,
       downloads,
@@ -192,12 +193,15 @@ export class HostedRoom implements OpenRoom {
       readText: (drop, index, lane) => readDropText(this.context.platform, drop, index, lane),
       withdraw: (drop, indexes) => this.takeOut(drop, indexes),
       onActivity: () => {
-        session.channel.setChunkBytes(this.pace().chunkBytes);
+        channel.setChunkBytes(this.pace().chunkBytes);
         this.lifetime.used();
       },
     });
-    session.count(feed.history());
-    const everything = feed.list().map((drop) => ({ drop, isRevised: true }));
+  }
+
+  private catchUp(session: Session): void {
+    session.count(this.keeper.history());
+    const everything = this.keeper.list().map((drop) => ({ drop, isRevised: true }));
     session.tell(everything, { locked: this.store.row.locked, members: this.membership.members() });
     this.toldRoster = "";
     this.lifetime.used();

@@ -14,6 +14,8 @@ import { Session } from "./session";
 
 interface MembershipEvents {
   onSession(session: Session): void;
+  /** The member's requests can come on this one. */
+  onChannel(session: Session, channel: Channel): void;
   onChange(): void;
   onName(memberId: string, name: string): void;
   /** They will not be back. */
@@ -51,6 +53,10 @@ export class Membership {
       if (this.ending) throw this.ending;
       return mayEnter(this.store.row, this.roster, channel.peer.id, join);
     };
+    if (join.isForDownloads) {
+      this.admitDownloads(channel);
+      return;
+    }
     if (check()) {
       this.admit(channel);
       return;
@@ -87,6 +93,16 @@ export class Membership {
     await Promise.all(channels.map((channel) => channel.closed));
   }
 
+  private admitDownloads(channel: Channel): void {
+    const session = this.sessions.get(channel.peer.id);
+    if (!session) throw new Failure("connection-lost");
+    const { id: roomId, mode } = this.store.row;
+    session.setDownloadChannel(channel);
+    channel.allowLargeRecords();
+    channel.main.send(Welcome, { roomId, mode });
+    this.events.onChannel(session, channel);
+  }
+
   private admit(channel: Channel): void {
     const { events, sessions } = this;
     const { peer, main } = channel;
@@ -102,7 +118,8 @@ export class Membership {
     const session = new Session(channel, mode);
     sessions.set(peer.id, session);
     channel.allowLargeRecords();
-    main.send(Welcome, { roomId, mode });
+    main.send(Welcome, { roomId, mode, offersDownloadChannel: mode === "room" });
+    events.onChannel(session, channel);
     events.onSession(session);
     main.onClose(() => {
       if (sessions.get(peer.id) === session) sessions.delete(peer.id);

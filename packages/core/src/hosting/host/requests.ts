@@ -1,4 +1,5 @@
 import type { DeviceLabel } from "../../api/devices";
+import type { Channel } from "../../channel/channel";
 import type { Lane } from "../../channel/lane";
 import { Failure, toFailure } from "../../failure";
 import { CHUNK_BYTES } from "../../limits";
@@ -25,8 +26,8 @@ export interface RequestTargets {
 }
 
 /** Answers each of a member's requests on the lane that it opened. */
-export function serveRequests(session: Session, room: RequestTargets): void {
-  const { main } = session.channel;
+export function serveRequests(session: Session, channel: Channel, room: RequestTargets): void {
+  const { main } = channel;
   const { feed } = room;
 
   const countAsTransfer = (lane: Lane) => {
@@ -43,7 +44,7 @@ export function serveRequests(session: Session, room: RequestTargets): void {
       answer: (drop: HostedDrop, lane: Lane, body: Body) => void | Promise<void>,
     ) =>
     (body: Body) => {
-      const lane = session.acceptLane(body.lane);
+      const lane = session.acceptLane(channel, body.lane);
       const run = async () => {
         const drop = feed.get(body.dropId);
         if (!drop || !session.sees(drop)) throw new Failure("not-found");
@@ -58,7 +59,7 @@ export function serveRequests(session: Session, room: RequestTargets): void {
   };
 
   main.on(wire.Upload, ({ lane: id, dropId, itemCount }) => {
-    const lane = session.acceptLane(id);
+    const lane = session.acceptLane(channel, id);
     countAsTransfer(lane);
     room.uploads.offer(room.member(), lane, dropId, itemCount);
   });

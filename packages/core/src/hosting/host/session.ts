@@ -19,6 +19,7 @@ export class Session {
   /** Uploads and downloads under way. */
   transfers = 0;
   private lanes = 0;
+  private downloadChannel: Channel | undefined;
   /** Only the latest state of each waits, so a member who reads slowly costs no more memory. */
   private readonly untold = new Map<HostedDrop, boolean>();
   /** A QR guest gets numbers without gaps, since those would tell of other guests' drops. */
@@ -30,7 +31,9 @@ export class Session {
   constructor(
     readonly channel: Channel,
     private readonly mode: RoomMode,
-  ) {}
+  ) {
+    channel.main.onClose((failure) => this.downloadChannel?.destroy(failure));
+  }
 
   get memberId(): string {
     return this.channel.peer.id;
@@ -45,9 +48,15 @@ export class Session {
     return this.mode === "room" || drop.isOwn || drop.row.senderId === this.memberId;
   }
 
-  acceptLane(id: number): Lane {
+  /** It replaces an earlier one, and ends with the first connection. */
+  setDownloadChannel(channel: Channel): void {
+    this.downloadChannel?.destroy();
+    this.downloadChannel = channel;
+  }
+
+  acceptLane(channel: Channel, id: number): Lane {
     if (this.lanes >= ROOM_LIMITS.lanesPerMember) throw new Failure("bad-message", "lanes");
-    const lane = this.channel.acceptLane(id);
+    const lane = channel.acceptLane(id);
     this.lanes++;
     lane.onClose(() => this.lanes--);
     return lane;

@@ -48,9 +48,9 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
     options,
     {
       onWelcome: (channel) => feed.follow(channel.main),
-      onOpen(channel) {
+      onOpen(channel, downloads) {
         feed.caughtUp();
-        jobs.open(channel);
+        jobs.open(channel, downloads);
       },
       onState(state) {
         if (state.status === "ended") jobs.end(new Failure(state.errorCode ?? "connection-lost"));

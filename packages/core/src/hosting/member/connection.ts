@@ -9,6 +9,7 @@ import type { Socket } from "../../ports/sockets";
 import { RetrySchedule } from "../../transfer/retry-schedule";
 import { newId } from "../../util/ids";
 import { ROOM_LIMITS } from "../limits";
+import type { Ticket } from "../link";
 import {
   CaughtUp,
   CodeNeeded,
@@ -20,6 +21,7 @@ import {
   Welcome,
 } from "../messages";
 import type { ClientOptions, ClientState } from "./client-types";
+import { DownloadChannel } from "./download-channel";
 
 /** What the host says inside the channel when coming back is pointless. */
 const FINAL_CODES: FailureCode[] = [
@@ -37,7 +39,7 @@ interface ConnectionEvents {
   /** Let in. The feed follows on this channel. */
   onWelcome(channel: Channel): void;
   /** The feed is complete, and requests can go. */
-  onOpen(channel: Channel): void;
+  onOpen(channel: Channel, downloads: DownloadChannel | undefined): void;
 }
 
 /** Gets a member into a room, and back in after every break. */
@@ -120,40 +122,58 @@ export class Connection {
 
   /** Resolves to the reason why the connection ended. */
   private async visit(): Promise<Failure> {
-    const { crypto, clock, suite, platform, dial } = this.options;
     const ticket = this.state.ticket ?? this.options.ticket;
     this.channel = undefined;
-    this.socket = await dial();
+    this.socket = await this.options.dial();
     if (this.hasEnded) this.socket.close();
     const { name } = this;
-    const endpoint = { crypto, clock, keys: this.keys, profile: { name, platform, port: 0 } };
-    const channel = await openChannel(this.socket, endpoint, {
-      mode: "hosted",
-      suite,
-      isExpected: (host) => !ticket || host.fingerprint === ticket.hostFingerprint,
-    });
+    const channel = await this.greetHost(this.socket, ticket);
     this.channel = channel;
     if (this.hasEnded) channel.destroy();
 
     const lane = channel.main;
-    channel.setPatience(ROOM_LIMITS.patienceMs);
     lane.send(Join, { roomId: ticket?.roomId ?? null, sessionKey: ticket?.sessionKey ?? null });
     if (!ticket) await this.checkCode(channel);
 
-    lane.on(Welcome, ({ roomId, mode }) => {
-      const hostFingerprint = channel.peer.fingerprint;
+    lane.on(Welcome, ({ roomId, mode, offersDownloadChannel }) => {
+      const known = { roomId, hostFingerprint: channel.peer.fingerprint, sessionKey: null };
       this.retries.stop();
-      this.update({ mode, code: null, ticket: { roomId, hostFingerprint, sessionKey: null } });
+      this.update({ mode, code: null, ticket: known });
       this.events.onWelcome(channel);
       lane.on(Roster, (roster) => this.update(roster));
       lane.on(CaughtUp, () => {
         if (name !== this.name) lane.send(Rename, { name: this.name });
-        this.events.onOpen(channel);
+        const downloads = offersDownloadChannel ? this.downloadsBeside(channel, known) : undefined;
+        this.events.onOpen(channel, downloads);
         this.update({ status: "open", errorCode: null });
       });
     });
     if (!ticket) lane.send(CodePassed, {});
     return new Promise((resolve) => lane.onClose(resolve));
+  }
+
+  private async greetHost(socket: Socket, ticket: Ticket | null): Promise<Channel> {
+    const { crypto, clock, suite, platform } = this.options;
+    const { keys, name } = this;
+    const endpoint = { crypto, clock, keys, profile: { name, platform, port: 0 } };
+    const channel = await openChannel(socket, endpoint, {
+      mode: "hosted",
+      suite,
+      isExpected: (host) => !ticket || host.fingerprint === ticket.hostFingerprint,
+    });
+    channel.setPatience(ROOM_LIMITS.patienceMs);
+    return channel;
+  }
+
+  private downloadsBeside(first: Channel, ticket: Ticket): DownloadChannel {
+    const { clock, dial } = this.options;
+    const enter = async (socket: Socket) => {
+      const channel = await this.greetHost(socket, ticket);
+      channel.main.send(Join, { roomId: ticket.roomId, sessionKey: null, isForDownloads: true });
+      await channel.main.next(Welcome);
+      return channel;
+    };
+    return new DownloadChannel(first, { clock, dial, enter });
   }
 
   private async checkCode(channel: Channel): Promise<void> {

@@ -2,6 +2,7 @@ import type { Channel } from "../../channel/channel";
 import type { Lane } from "../../channel/lane";
 import { Failure, type FailureCode, toFailure } from "../../failure";
 import type { Job } from "./client-types";
+import type { DownloadChannel } from "./download-channel";
 
 /**
  * How many jobs of each kind run at once. Each has its own queue, so that a drop whose sender is
@@ -10,6 +11,7 @@ import type { Job } from "./client-types";
 const PLACES = { upload: 4, large: 2, small: 4, arriving: 3, arrivingText: 4, lookup: 8 };
 const PLACES_IN_A_CROWD = { ...PLACES, upload: 2, large: 1, small: 1, arriving: 1 };
 export type Pool = keyof typeof PLACES;
+const DOWNLOAD_POOLS: Pool[] = ["large", "small", "arriving"];
 
 /** One go at a job, on one connection. */
 export interface Attempt {
@@ -32,6 +34,7 @@ export class Jobs {
   private readonly waiting = new Map<Pool, Set<Entry>>();
   private readonly running = new Map<Entry, Pool>();
   private channel: Channel | undefined;
+  private downloads: DownloadChannel | undefined;
   private ending: Failure | undefined;
 
   constructor(private readonly isCrowded: () => boolean) {}
@@ -56,8 +59,9 @@ export class Jobs {
     return { finished, cancel: () => stop("cancelled"), interrupt: () => stop("connection-lost") };
   }
 
-  open(channel: Channel): void {
+  open(channel: Channel, downloads: DownloadChannel | undefined): void {
     this.channel = channel;
+    this.downloads = downloads;
     this.reconsider();
   }
 
@@ -92,7 +96,7 @@ export class Jobs {
   }
 
   private pump(): void {
-    const { channel } = this;
+    const { channel, downloads } = this;
     if (!channel?.main.isOpen) return;
     const places = this.isCrowded() ? PLACES_IN_A_CROWD : PLACES;
     for (const [pool, entries] of this.waiting) {
@@ -101,16 +105,20 @@ export class Jobs {
         if (free-- <= 0) break;
         entries.delete(entry);
         this.running.set(entry, pool);
-        void this.attempt(entry, channel);
+        const attempt = (on: Channel) => this.attempt(entry, on);
+        void (downloads && DOWNLOAD_POOLS.includes(pool)
+          ? downloads.use(attempt)
+          : attempt(channel));
       }
     }
   }
 
   private async attempt(entry: Entry, channel: Channel): Promise<void> {
     const openLane = () => {
+      // The host would keep for ever a lane that was closed before the request that names it.
+      if (entry.failure) throw entry.failure;
       const lane = channel.openLane();
       entry.lanes.push(lane);
-      if (entry.failure) lane.close(entry.failure);
       return lane;
     };
     const failure = await entry.run({ main: channel.main, openLane }).catch(toFailure);
