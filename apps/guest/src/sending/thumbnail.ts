@@ -1,4 +1,5 @@
 import { ROOM_LIMITS } from "@dfs/core/hosting/limits";
+import { base64 } from "@scure/base";
 
 const LONG_EDGE = 320;
 const QUALITIES = [0.75, 0.5, 0.25];
@@ -10,24 +11,25 @@ export async function makeThumbnail(
   file: File,
   kind: "photo" | "video",
 ): Promise<Uint8Array | null> {
+  const url = URL.createObjectURL(file);
   try {
-    return await encode(await (kind === "photo" ? drawPhoto(file) : drawVideo(file)));
+    return encode(await (kind === "photo" ? drawPhoto(url) : drawVideo(url)));
   } catch {
     return null;
+  } finally {
+    URL.revokeObjectURL(url);
   }
 }
 
-async function drawPhoto(file: File): Promise<HTMLCanvasElement> {
-  // Decodes and shrinks off this thread.
-  const bitmap = await createImageBitmap(file, { resizeWidth: LONG_EDGE, resizeQuality: "medium" });
-  const canvas = draw(bitmap, bitmap.width, bitmap.height);
-  bitmap.close();
-  return canvas;
+/** Drawn small, a JPEG is decoded small. `decode` and `createImageBitmap` make every pixel. */
+async function drawPhoto(url: string): Promise<HTMLCanvasElement> {
+  const image = new Image();
+  await new Promise((onload, onerror) => Object.assign(image, { onload, onerror, src: url }));
+  return draw(image, image.naturalWidth, image.naturalHeight);
 }
 
-async function drawVideo(file: File): Promise<HTMLCanvasElement> {
+async function drawVideo(url: string): Promise<HTMLCanvasElement> {
   const video = document.createElement("video");
-  const url = URL.createObjectURL(file);
   try {
     await new Promise((resolve, reject) => {
       video.muted = true;
@@ -44,7 +46,6 @@ async function drawVideo(file: File): Promise<HTMLCanvasElement> {
   } finally {
     video.removeAttribute("src");
     video.load();
-    URL.revokeObjectURL(url);
   }
 }
 
@@ -58,19 +59,17 @@ function draw(picture: CanvasImageSource, width: number, height: number): HTMLCa
     // JPEG would turn a clear background black.
     context.fillStyle = "white";
     context.fillRect(0, 0, canvas.width, canvas.height);
+    context.imageSmoothingQuality = "medium";
     context.drawImage(picture, 0, 0, canvas.width, canvas.height);
   }
   return canvas;
 }
 
-async function encode(canvas: HTMLCanvasElement): Promise<Uint8Array | null> {
+/** Chromium's `toBlob` waits for the page to idle, which it seldom does while it sends. */
+function encode(canvas: HTMLCanvasElement): Uint8Array | null {
   for (const quality of QUALITIES) {
-    const jpeg = await new Promise<Blob | null>((done) =>
-      canvas.toBlob(done, "image/jpeg", quality),
-    );
-    if (jpeg && jpeg.size < ROOM_LIMITS.thumbnailBytes) {
-      return new Uint8Array(await jpeg.arrayBuffer());
-    }
+    const jpeg = base64.decode(canvas.toDataURL("image/jpeg", quality).split(",")[1] ?? "");
+    if (jpeg.length < ROOM_LIMITS.thumbnailBytes) return jpeg;
   }
   return null;
 }
