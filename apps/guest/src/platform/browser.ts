@@ -6,6 +6,7 @@ const isIPad = /iPad/.test(userAgent) || (/Macintosh/.test(userAgent) && maxTouc
 export const isIos = isIPad || /iPhone|iPod/.test(userAgent);
 export const isHandheld = isIos || /Android/.test(userAgent);
 export const isChromium = /Chrome\//.test(userAgent);
+export const isFirefox = /Firefox\//.test(userAgent);
 
 const DEVICE_NAMES: [RegExp, string][] = [
   [/iPhone/, "iPhone"],
