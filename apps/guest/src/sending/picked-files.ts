@@ -14,7 +14,9 @@ const isFolderEntry = (entry: FileSystemEntry): entry is FileSystemDirectoryEntr
 /** What the user picked or dropped, behind the part of the core's file port that sending needs. */
 export class PickedFiles {
   readonly picks: FilePick[] = [];
-  private readonly nodes: Node[] = [];
+  /** By uri, which reads like a path, since that is how the core finds live photos. */
+  private readonly nodes = new Map<string, Node>();
+  private readonly timesPicked = new Map<string, number>();
 
   static fromInput(files: Iterable<File>): PickedFiles {
     const picked = new PickedFiles();
@@ -39,7 +41,7 @@ export class PickedFiles {
   }
 
   fileAt(uri: string): File | null {
-    const node = this.nodes[Number(uri)];
+    const node = this.nodes.get(uri);
     return node instanceof File ? node : null;
   }
 
@@ -51,13 +53,13 @@ export class PickedFiles {
   }
 
   async list(uri: string): Promise<FolderEntry[]> {
-    const folder = this.nodes[Number(uri)];
+    const folder = this.nodes.get(uri);
     if (!folder || folder instanceof File) throw new Failure("source-unreadable");
     const children = folder instanceof Map ? [...folder] : await readFolder(folder);
     return Promise.all(
       children.map(async ([name, node]): Promise<FolderEntry> => {
         if (!node) return { name, uri: "", kind: "other", size: 0, modifiedAt: 0 };
-        const inner = this.register(node);
+        const inner = this.register(`${uri}/${name}`, node);
         return { name, uri: inner, ...(await this.stat(inner)) };
       }),
     );
@@ -70,11 +72,14 @@ export class PickedFiles {
   }
 
   private pick(name: string, node: Node): void {
-    this.picks.push({ name, uri: this.register(node) });
+    const times = (this.timesPicked.get(name) ?? 0) + 1;
+    this.timesPicked.set(name, times);
+    this.picks.push({ name, uri: this.register(`${times}/${name}`, node) });
   }
 
-  private register(node: Node): string {
-    return String(this.nodes.push(node) - 1);
+  private register(uri: string, node: Node): string {
+    this.nodes.set(uri, node);
+    return uri;
   }
 }
 
