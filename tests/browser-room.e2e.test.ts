@@ -6,6 +6,7 @@ import { hasBrowser, LabBrowser } from "./support/browser.ts";
 import { PHONE_RIG } from "./support/device.ts";
 import { hashFile, hashTree, MIB, makeFile, makeTree } from "./support/files.ts";
 import { accessFaults, unzip } from "./support/guest-checks.ts";
+import { openRoom } from "./support/guest-room.ts";
 import { test } from "./support/test.ts";
 import { AppWindow, canOpenWindows } from "./support/window.ts";
 import { drop, enter, scan } from "./support/window-rooms.ts";
@@ -99,10 +100,7 @@ test.skipIf(!canOpenWindows || !hasBrowser("Firefox"))(
 test.skipIf(!hasBrowser("Chromium"))(
   "guests choose names, see thumbnails, save unasked, take back and leave, with nothing for axe to find",
   async ({ lab }) => {
-    const host = lab.device("Kitchen laptop");
-    const hosting = host.run(["room", "host", "--out", host.inbox]);
-    const browser = await LabBrowser.start(lab, "Chromium");
-    const { url } = await hosting.next({ event: "link" });
+    const { browser, url } = await openRoom(lab);
     const [sender, saver] = [await browser.join(url), await browser.join(url)];
     const expectAccessible = async () => {
       for (const [value, size] of [

@@ -51,18 +51,16 @@ export class Guest {
     );
   }
 
-  /** Presses the enabled button or label with this name, inside the open sheet if there is one. */
+  /** Presses the enabled button or label with this name, inside the top sheet if there is one. */
   async press(name: string): Promise<void> {
     await this.page.bringToFront();
     const found = await this.page.waitForFunction(
-      (wanted) =>
-        [
-          ...(document.querySelector("dialog[open]") ?? document).querySelectorAll(
-            "button:enabled, label",
-          ),
-        ].find(
+      (wanted) => {
+        const top = [...document.querySelectorAll("dialog[open]")].at(-1) ?? document;
+        return [...top.querySelectorAll("button:enabled, label")].find(
           (one) => (one.ariaLabel ?? one.textContent?.trim()) === wanted && one.checkVisibility(),
-        ),
+        );
+      },
       POLL,
       name,
     );

@@ -16,7 +16,7 @@ const MAX_ROWS = 3;
 const timeOfDay = new Intl.DateTimeFormat(undefined, { timeStyle: "short" });
 
 export function DropCard({ drop: source }: { drop: Signal<Drop> }) {
-  const { room, sheet } = useStores();
+  const { room, withdrawal } = useStores();
   const drop = source.value;
   const sender = useComputed(() => room.senderOf(source.value)).value;
   const isMine = drop.senderId === room.selfId.value;
@@ -41,7 +41,7 @@ export function DropCard({ drop: source }: { drop: Signal<Drop> }) {
             icon={Undo2}
             label={`Take back ${safeText(drop.title)}`}
             onClick={() => {
-              sheet.value = { kind: "withdraw", drop };
+              withdrawal.value = { drop };
             }}
           />
         ) : (

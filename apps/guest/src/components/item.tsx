@@ -111,14 +111,16 @@ export function ItemTile({ drop, item }: ItemProps) {
 }
 
 function ItemAction({ drop, item }: ItemProps) {
-  const { room, withdraw } = useStores();
+  const { room, withdrawal } = useStores();
   if (drop.senderId !== room.selfId.value) return <SaveButton drop={drop} item={item} />;
   return (
     <Button
       look="quiet"
       icon={Undo2}
       label={`Take back ${safeText(baseName(item.path))}`}
-      onClick={() => withdraw(drop, [item.index])}
+      onClick={() => {
+        withdrawal.value = { drop, item };
+      }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { Feed } from "./feed";
 import { Connecting, Ended, Unreachable, Verify } from "./gate";
 import { Header } from "./header";
 import { People } from "./people";
-import { Sheets } from "./sheets";
+import { ConfirmWithdrawal, Sheets } from "./sheets";
 import { Sources } from "./sources";
 
 export function Page() {
@@ -52,6 +52,7 @@ function Joined() {
       </aside>
       <DropTarget />
       <Sheets />
+      <ConfirmWithdrawal />
     </div>
   );
 }

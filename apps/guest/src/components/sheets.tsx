@@ -1,5 +1,7 @@
 import { LIMITS } from "@dfs/core/limits";
+import { baseName } from "@dfs/core/transfer/paths";
 import { toUtf8 } from "@dfs/core/util/bytes";
+import { safeText } from "@dfs/core/util/safe-text";
 import { FAILURE_WORDING } from "@dfs/view/wording";
 import { Send } from "lucide-preact";
 import { useStores } from "../stores/stores";
@@ -9,7 +11,7 @@ import { Button } from "./ui/button";
 import { Sheet } from "./ui/sheet";
 
 export function Sheets() {
-  const { sheet, room, withdraw } = useStores();
+  const { sheet, room } = useStores();
   const open = sheet.value;
   const close = () => {
     sheet.value = null;
@@ -25,16 +27,6 @@ export function Sheets() {
           <People />
         </Sheet>
       );
-    case "withdraw":
-      return (
-        <Confirm
-          title="Take this back?"
-          hint="It leaves the list. Whoever already has it keeps their copy, and so does the host."
-          action="Take back"
-          onConfirm={() => withdraw(open.drop)}
-          onClose={close}
-        />
-      );
     case "leave":
       return (
         <Confirm
@@ -48,6 +40,24 @@ export function Sheets() {
     default:
       return null;
   }
+}
+
+export function ConfirmWithdrawal() {
+  const { withdrawal, withdraw } = useStores();
+  const asked = withdrawal.value;
+  if (!asked) return null;
+  const what = asked.item ? safeText(baseName(asked.item.path)) : "It";
+  return (
+    <Confirm
+      title="Take this back?"
+      hint={`${what} leaves the list. Whoever already has it keeps their copy, and so does the host.`}
+      action="Take back"
+      onConfirm={() => void withdraw(asked)}
+      onClose={() => {
+        withdrawal.value = null;
+      }}
+    />
+  );
 }
 
 interface ConfirmProps {

@@ -1,5 +1,6 @@
 import { toFailure } from "@dfs/core/failure";
-import type { Drop } from "@dfs/core/hosting/feed";
+import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
+import { withLivePairs } from "@dfs/core/hosting/feed-items";
 import type { RoomClient } from "@dfs/core/hosting/member/client-types";
 import { type Signal, signal } from "@preact/signals";
 import { createContext } from "preact";
@@ -12,9 +13,13 @@ import type { TabSession } from "./session";
 import { ThumbnailStore } from "./thumbnails";
 
 export type OpenSheet =
-  | { kind: "text" | "people" | "leave" }
-  | { kind: "items"; drop: Signal<Drop> }
-  | { kind: "withdraw"; drop: Drop };
+  { kind: "text" | "people" | "leave" } | { kind: "items"; drop: Signal<Drop> };
+
+/** Without `item`, the whole drop. */
+interface Withdrawal {
+  drop: Drop;
+  item?: FeedItem;
+}
 
 export function createStores(client: RoomClient, session: TabSession) {
   const room = new RoomStore(client, session);
@@ -28,10 +33,15 @@ export function createStores(client: RoomClient, session: TabSession) {
     sheet: signal<OpenSheet | null>(null),
     /** Kept while its sheet is closed. */
     draftText: signal(""),
-    withdraw(drop: Drop, indexes?: number[]): void {
-      client
-        .withdraw(drop.id, indexes)
-        .catch((error) => activities.report("Taking back", toFailure(error)));
+    /** Asked about over any open sheet. */
+    withdrawal: signal<Withdrawal | null>(null),
+    async withdraw({ drop, item }: Withdrawal): Promise<void> {
+      try {
+        const indexes = item && withLivePairs(await client.items(drop.id), [item.index]);
+        await client.withdraw(drop.id, indexes);
+      } catch (error) {
+        activities.report("Taking back", toFailure(error));
+      }
     },
   };
 }

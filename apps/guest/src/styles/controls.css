@@ -194,6 +194,7 @@
 .sheet-body {
   padding: 4px 20px max(20px, env(safe-area-inset-bottom));
   overflow-y: auto;
+  overflow-wrap: anywhere;
   overscroll-behavior: contain;
 }
 .sheet-foot {

@@ -1,0 +1,29 @@
+import { readdirSync } from "node:fs";
+import { describe, expect } from "vitest";
+import { hasBrowser } from "./support/browser.ts";
+import { makeFiles, openRoom } from "./support/guest-room.ts";
+import { test } from "./support/test.ts";
+
+describe.skipIf(!hasBrowser("Chromium"))("the guest page's feed", () => {
+  test("a live photo keeps one suffix, and is taken back whole after a question", async ({
+    lab,
+  }) => {
+    const { host, browser, url } = await openRoom(lab);
+    const [sender, other] = [await browser.join(url), await browser.join(url)];
+    await other.sendFiles(await makeFiles(lab, { "IMG.HEIC": 1 }));
+    await other.sees("Sent");
+    await sender.sendFiles(await makeFiles(lab, { "sea.jpg": 2, "IMG.HEIC": 3, "IMG.MOV": 4 }));
+    await sender.sees("Sent");
+    expect(readdirSync(host.inbox)).toEqual(
+      expect.arrayContaining(["IMG (1).HEIC", "IMG (1).MOV"]),
+    );
+
+    await sender.press("Show sea.jpg and the rest");
+    await sender.press("Take back IMG.HEIC");
+    await sender.sees("IMG.HEIC leaves the list");
+    await other.sees("3 items not saved yet");
+    await sender.press("Take back");
+    await other.sees("1 item not saved yet");
+    expect(await other.text()).not.toContain("IMG.MOV");
+  });
+});
