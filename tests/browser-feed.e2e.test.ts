@@ -1,8 +1,12 @@
 import { readdirSync } from "node:fs";
 import { describe, expect } from "vitest";
 import { hasBrowser } from "./support/browser.ts";
+import { MIB } from "./support/files.ts";
 import { makeFiles, openRoom } from "./support/guest-room.ts";
 import { test } from "./support/test.ts";
+import { tapLink } from "./support/wiretap.ts";
+
+const SMALL_PHONE = { width: 320, height: 568 };
 
 describe.skipIf(!hasBrowser("Chromium"))("the guest page's feed", () => {
   test("a live photo keeps one suffix, and is taken back whole after a question", async ({
@@ -25,5 +29,18 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page's feed", () => {
     await sender.press("Take back");
     await other.sees("1 item not saved yet");
     expect(await other.text()).not.toContain("IMG.MOV");
+  });
+
+  test("on a small phone, a running transfer shows above a finished one", async ({ lab }) => {
+    const { browser, url } = await openRoom(lab, await makeFiles(lab, { "tickets.pdf": 9 }));
+    const tap = await tapLink(lab, url);
+    const guest = await browser.join(tap.link);
+    await guest.page.setViewport(SMALL_PHONE);
+    await guest.press("Save all");
+    await guest.downloaded("tickets.pdf");
+    tap.holdAfter(MIB, "up");
+    await guest.sendFiles(await makeFiles(lab, { "film.mp4": 32 * MIB }));
+    const running = await guest.page.waitForSelector("[data-phase=moving]");
+    expect(await running.isIntersectingViewport({ threshold: 0.99 })).toBe(true);
   });
 });

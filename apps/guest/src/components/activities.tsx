@@ -2,6 +2,7 @@ import { formatDuration, formatSize, formatSpeed, percentOf } from "@dfs/view/fo
 import type { Tone } from "@dfs/view/tokens";
 import { FAILURE_WORDING } from "@dfs/view/wording";
 import { ArrowDown, ArrowUp, Check, TriangleAlert, X } from "lucide-preact";
+import { useLayoutEffect, useRef } from "preact/hooks";
 import { asksToKeep } from "../saving/download";
 import type { Activity, Phase } from "../stores/activity";
 import { useStores } from "../stores/stores";
@@ -22,9 +23,14 @@ const KEEP_NOTE = "If the browser calls this download insecure, choose Keep. It 
 /** The running and just finished sends and saves. */
 export function Activities() {
   const list = useStores().activities.list.value;
-  if (list.length === 0) return null;
+  const tray = useRef<HTMLUListElement>(null);
+  const [newest] = list;
+  useLayoutEffect(() => {
+    if (newest) tray.current?.scrollTo(0, 0);
+  }, [newest]);
+  if (!newest) return null;
   return (
-    <ul class="activities" aria-label="Transfers">
+    <ul ref={tray} class="activities" aria-label="Transfers">
       {list.map((activity) => (
         <ActivityCard key={activity} activity={activity} />
       ))}
@@ -70,9 +76,9 @@ function ActivityCard({ activity }: { activity: Activity }) {
       </div>
       {isRunning && <Bar activity={activity} />}
       {notes.length > 0 && (
-        <div class="row">
-          <p class="meta grow">{notes.join(" ")}</p>
+        <div class="notes">
           {againButton}
+          <p class="meta">{notes.join(" ")}</p>
         </div>
       )}
     </li>

@@ -55,21 +55,23 @@ export class Activity {
     sample();
   }
 
-  fail(failure: Failure): void {
-    this.failure.value = failure;
-    this.enter("failed");
-  }
-
   note(text: string | null): void {
     if (text) this.notes.value = [...this.notes.value, text];
   }
 }
 
 export class ActivityStore {
+  /** The last to start or fail comes first, since a phone has room for about one. */
   readonly list = signal<Activity[]>([]);
 
   add(activity: Activity): void {
-    this.list.value = [...this.list.value, activity];
+    this.list.value = [activity, ...this.list.value.filter((other) => other !== activity)];
+  }
+
+  fail(activity: Activity, failure: Failure): void {
+    activity.failure.value = failure;
+    activity.enter("failed");
+    if (this.list.value.includes(activity)) this.add(activity);
   }
 
   /** A finished one takes the place of the last of its kind, unless that one has news to tell. */
@@ -89,7 +91,7 @@ export class ActivityStore {
   /** For a failure that belongs to no send or save. */
   report(title: string, failure: Failure): void {
     const activity = new Activity("out", title);
-    activity.fail(failure);
     this.add(activity);
+    this.fail(activity, failure);
   }
 }

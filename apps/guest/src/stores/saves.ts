@@ -152,7 +152,7 @@ export class SaveStore {
         this.activities.dismiss(activity);
         void this.save(choices);
       };
-      activity.fail(toFailure(error));
+      this.activities.fail(activity, toFailure(error));
     } finally {
       void spool?.clear();
       this.setRunning(this.running.value.filter((save) => save.id !== id));

@@ -44,7 +44,7 @@ export class SendStore {
       }
       await this.upload(activity, files, items, newId(browserCrypto));
     } catch (error) {
-      activity.fail(toFailure(error));
+      this.activities.fail(activity, toFailure(error));
     }
   }
 
@@ -72,7 +72,7 @@ export class SendStore {
       activity.note(describeFailed(items));
       this.activities.finish(activity);
     } catch (error) {
-      activity.fail(toFailure(error));
+      this.activities.fail(activity, toFailure(error));
     }
   }
 }

@@ -71,7 +71,7 @@
 
 .activities {
   display: flex;
-  flex-direction: column-reverse;
+  flex-direction: column;
   gap: 8px;
   max-height: 30vh;
   overflow-y: auto;
@@ -86,6 +86,10 @@
   border-radius: 10px;
   background: var(--color-card);
   overflow-wrap: anywhere;
+}
+.notes > .button {
+  float: right;
+  margin-left: 10px;
 }
 
 .drop-target {
@@ -127,6 +131,9 @@
 .gate-card > :is(.pair, .button, .activities) {
   width: 100%;
   margin-top: 8px;
+}
+.gate .activities {
+  max-height: none;
 }
 .code {
   padding: 8px 0;
