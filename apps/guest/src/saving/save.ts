@@ -8,6 +8,7 @@ import { safeText } from "@dfs/core/util/safe-text";
 import type { Journal } from "../spool/journal";
 import { Spool } from "../spool/spool";
 import type { Activity } from "../stores/activity";
+import type { Choice } from "../stores/session";
 import { describeFailed, describeItems } from "../words";
 import { checkCapacity } from "./capacity";
 import type { ReadyFile } from "./download";
@@ -64,12 +65,12 @@ export class Save {
     activity.fileName.value = this.name;
   }
 
-  /** For each drop, the feed indexes that are in the file. */
-  get arrived(): [drop: Drop, indexes: number[]][] {
-    return this.parts.map(({ drop, indexes, items }) => [
-      drop,
-      indexes.filter((_, at) => items[at]?.status === "done"),
-    ]);
+  /** The items that ended so. Those that are done are in the file. */
+  outcome(status: "done" | "failed"): Choice[] {
+    return this.parts.map(({ drop, indexes, items }) => {
+      const found = indexes.filter((_, at) => items[at]?.status === status);
+      return { drop: drop.number, indexes: found.length === drop.itemCount ? null : found };
+    });
   }
 
   async run(): Promise<ReadyFile> {

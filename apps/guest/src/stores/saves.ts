@@ -1,4 +1,4 @@
-import { toFailure } from "@dfs/core/failure";
+import { Failure, toFailure } from "@dfs/core/failure";
 import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
 import { pickItems, withLivePairs } from "@dfs/core/hosting/feed-items";
 import { toUtf8 } from "@dfs/core/util/bytes";
@@ -40,8 +40,9 @@ export class SaveStore {
   private readonly runningMarks = computed(() =>
     toMarks(this.running.value.flatMap((save) => save.choices)),
   );
-  /** Drops that a save has been tried on, so that a failure or Cancel is not retried unasked. */
-  private readonly tried = new Set<number>();
+  /** What failed or was cancelled, which is not tried again unasked. */
+  private readonly givenUp: Choice[] = [];
+  private readonly isAutoSaving = signal(false);
 
   /** Everyone else's items that are neither saved nor on their way, oldest first. */
   readonly unsaved = computed(() =>
@@ -101,27 +102,33 @@ export class SaveStore {
   /** One download at a time: what comes meanwhile goes together into the next. */
   private saveNewDrops(): void {
     const after = this.autoSaveAfter.value;
-    if (after === null || this.running.value.length > 0 || this.room.hasEnded.value) return;
+    if (after === null || this.isAutoSaving.value || this.room.hasEnded.value) return;
+    const givenUp = toMarks(this.givenUp);
     const fresh = this.unsaved.value
       .map(({ drop }) => drop)
-      .filter((drop) => drop.number > after && drop.status === "ready")
-      .filter((drop) => !this.tried.has(drop.number));
+      .filter((drop) => drop.number > after && drop.status !== "arriving")
+      .filter((drop) => this.countUnsaved(drop, givenUp) > 0);
     if (fresh.every(isTextOnly)) return;
-    untracked(() => void this.save(fresh.map((drop) => this.restOf(drop))));
+    this.isAutoSaving.value = true;
+    void untracked(() => this.save(fresh.map((drop) => this.restOf(drop, givenUp)))).then(() => {
+      this.isAutoSaving.value = false;
+    });
   }
 
-  private takenOf(drop: Drop): Set<number> | null {
-    const marks = [this.savedMarks.value, this.runningMarks.value].map((m) => m.get(drop.number));
+  private takenOf(drop: Drop, leftOut?: Marks): Set<number> | null {
+    const marks = [this.savedMarks.value, this.runningMarks.value, leftOut].map((m) =>
+      m?.get(drop.number),
+    );
     if (marks.includes(null)) return null;
     return new Set([...drop.unavailable, ...marks.flatMap((indexes) => [...(indexes ?? [])])]);
   }
 
-  private countUnsaved(drop: Drop): number {
-    return drop.itemCount - (this.takenOf(drop)?.size ?? drop.itemCount);
+  private countUnsaved(drop: Drop, leftOut?: Marks): number {
+    return drop.itemCount - (this.takenOf(drop, leftOut)?.size ?? drop.itemCount);
   }
 
-  private restOf(drop: Drop): Choice {
-    const taken = this.takenOf(drop);
+  private restOf(drop: Drop, leftOut?: Marks): Choice {
+    const taken = this.takenOf(drop, leftOut);
     if (!taken?.size) return { drop: drop.number, indexes: null };
     const all = Array.from({ length: drop.itemCount }, (_, index) => index);
     return { drop: drop.number, indexes: all.filter((index) => !taken.has(index)) };
@@ -132,10 +139,9 @@ export class SaveStore {
     let spool: Spool | undefined;
     this.activities.add(activity);
     this.setRunning([...this.running.value, { id, choices }]);
-    for (const choice of choices) this.tried.add(choice.drop);
     try {
       const wanted = await this.lookUp(choices, id);
-      if (!this.activities.list.value.includes(activity)) return;
+      if (!this.activities.list.value.includes(activity)) throw new Failure("cancelled");
       // Only the host tells a drop's id, so what this tab stores cannot open the journal.
       const seed = toUtf8(`dfs spool ${wanted[0]?.drop.id}`);
       const secret = browserCrypto.hmacSha256(this.session.privateKey, seed);
@@ -145,9 +151,11 @@ export class SaveStore {
       const file = await save.run().finally(() => save.cancel());
       download(file);
       activity.again = () => download(file);
-      this.markSaved(save.arrived);
+      this.givenUp.push(...save.outcome("failed"));
+      this.markSaved(save.outcome("done"));
       this.activities.finish(activity);
     } catch (error) {
+      this.givenUp.push(...choices);
       activity.again = () => {
         this.activities.dismiss(activity);
         void this.save(choices);
@@ -178,11 +186,7 @@ export class SaveStore {
     return (await Promise.all(lookUps)).flat();
   }
 
-  private markSaved(arrived: Save["arrived"]): void {
-    const choices = arrived.map(([drop, indexes]) => ({
-      drop: drop.number,
-      indexes: indexes.length === drop.itemCount ? null : indexes,
-    }));
+  private markSaved(choices: Choice[]): void {
     this.saved.value = [...this.saved.value, ...choices];
     this.session.update({ saved: this.saved.value });
   }

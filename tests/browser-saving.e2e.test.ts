@@ -1,0 +1,62 @@
+import { readdirSync } from "node:fs";
+import { describe, expect } from "vitest";
+import { hasBrowser } from "./support/browser.ts";
+import { hashFile, MIB } from "./support/files.ts";
+import { unzip } from "./support/guest-checks.ts";
+import { makeFiles, openRoom } from "./support/guest-room.ts";
+import { test } from "./support/test.ts";
+import { tapLink } from "./support/wiretap.ts";
+
+const namesIn = (lab, zip) => readdirSync(unzip(lab, zip), { recursive: true }).sort();
+
+/** Joins and drops two documents and a film, and stalls within the film. */
+async function dropSlowly(lab, { browser, url }) {
+  const tap = await tapLink(lab, url);
+  const sender = await browser.join(tap.link);
+  await sender.setName("Blue phone");
+  const paths = await makeFiles(lab, { "a.pdf": 1, "b.pdf": 2, "film.mp4": 32 * MIB });
+  const held = tap.holdAfter(12 * MIB, "up");
+  await sender.sendFiles(paths);
+  await held;
+  const goOn = () => {
+    tap.cut();
+    tap.restore();
+  };
+  return { film: paths[2], goOn };
+}
+
+describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
+  test("automatic saving takes the rest of a drop of which one item was saved by hand", async ({
+    lab,
+  }) => {
+    const room = await openRoom(lab);
+    const saver = await room.browser.join(room.url);
+    await saver.press("Save new items automatically");
+    const { goOn } = await dropSlowly(lab, room);
+    await saver.press("Save b.pdf");
+    await saver.downloaded("b.pdf");
+    goOn();
+    const zip = await saver.downloaded("From Blue phone.zip");
+    expect(namesIn(lab, zip)).toEqual(["a.pdf", "film.mp4"]);
+  });
+
+  test("automatic saving waits for no slow sender, and leaves out what was cancelled", async ({
+    lab,
+  }) => {
+    const room = await openRoom(lab);
+    const [saver, quick] = [await room.browser.join(room.url), await room.browser.join(room.url)];
+    await saver.press("Save new items automatically");
+    const { goOn } = await dropSlowly(lab, room);
+    await saver.press("Save all");
+    const [first, second] = await makeFiles(lab, { "first.jpg": 3, "second.jpg": 4 });
+    await quick.sendFiles([first]);
+    expect(await hashFile(await saver.downloaded("first.jpg"))).toBe(await hashFile(first));
+
+    await saver.press("Cancel 3 items");
+    goOn();
+    await room.hosting.next({ event: "drop", status: "ready", title: "a.pdf" });
+    await quick.sendFiles([second]);
+    await saver.downloaded("second.jpg");
+    expect(readdirSync(room.browser.downloads).sort()).toEqual(["first.jpg", "second.jpg"]);
+  });
+});
