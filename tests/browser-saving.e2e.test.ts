@@ -1,7 +1,8 @@
 import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import { describe, expect } from "vitest";
 import { hasBrowser } from "./support/browser.ts";
-import { hashFile, MIB } from "./support/files.ts";
+import { hashFile, hashTree, MIB, makeTree } from "./support/files.ts";
 import { unzip } from "./support/guest-checks.ts";
 import { makeFiles, openRoom } from "./support/guest-room.ts";
 import { test } from "./support/test.ts";
@@ -58,5 +59,40 @@ describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
     await quick.sendFiles([second]);
     await saver.downloaded("second.jpg");
     expect(readdirSync(room.browser.downloads).sort()).toEqual(["first.jpg", "second.jpg"]);
+  });
+
+  test("what has arrived can be saved without a slow sender's film, which follows later", async ({
+    lab,
+  }) => {
+    const room = await openRoom(lab);
+    const saver = await room.browser.join(room.url);
+    const { film, goOn } = await dropSlowly(lab, room);
+    await saver.press("Save all");
+    await saver.sees("Waiting for Blue phone");
+    await saver.press("Save 2 now");
+    expect(namesIn(lab, await saver.downloaded("From Blue phone.zip"))).toEqual(["a.pdf", "b.pdf"]);
+    await saver.sees(/2 itemsIn your downloads.*Left out film\.mp4/);
+
+    goOn();
+    await saver.press("Save all");
+    expect(await hashFile(await saver.downloaded("film.mp4"))).toBe(await hashFile(film));
+  });
+
+  test("what has arrived can be saved when the host has gone", async ({ lab }) => {
+    const trip = await makeTree(join(lab.folder(), "trip"), { "a.jpg": MIB, "b.mp4": 64 * MIB });
+    const { hosting, browser, url } = await openRoom(lab, [trip]);
+    const tap = await tapLink(lab, url);
+    const saver = await browser.join(tap.link);
+    const held = tap.holdAfter(48 * MIB);
+    await saver.press("Save all");
+    await held;
+    await hosting.kill();
+    tap.cut();
+    await saver.sees("Waiting for the host");
+    await saver.press("Save 1 now");
+    expect(await hashTree(unzip(lab, await saver.downloaded("trip.zip")))).toEqual({
+      trip: "folder",
+      "trip/a.jpg": await hashFile(join(trip, "a.jpg")),
+    });
   });
 });

@@ -75,6 +75,7 @@ function ActivityCard({ activity }: { activity: Activity }) {
         />
       </div>
       {isRunning && <Bar activity={activity} />}
+      {phase === "moving" && <Waiting activity={activity} />}
       {notes.length > 0 && (
         <div class="notes">
           {againButton}
@@ -98,6 +99,17 @@ function Figures({ activity }: { activity: Activity }) {
         <span>{`${formatSpeed(pace.bytesPerSecond)} · ${formatDuration(pace.msLeft)} left`}</span>
       )}
     </p>
+  );
+}
+
+function Waiting({ activity }: { activity: Activity }) {
+  const { holdUp } = activity.progress.value;
+  if (!holdUp) return null;
+  return (
+    <div class="row">
+      <p class="meta grow">Waiting for {holdUp.by}</p>
+      <Button onClick={activity.finishEarly}>Save {holdUp.wholeCount} now</Button>
+    </div>
   );
 }
 

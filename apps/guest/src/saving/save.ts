@@ -7,7 +7,7 @@ import { Tally } from "@dfs/core/transfer/tally";
 import { safeText } from "@dfs/core/util/safe-text";
 import type { Journal } from "../spool/journal";
 import { Spool } from "../spool/spool";
-import type { Activity } from "../stores/activity";
+import type { Activity, HoldUp } from "../stores/activity";
 import type { Choice } from "../stores/session";
 import { describeFailed, describeItems } from "../words";
 import { checkCapacity } from "./capacity";
@@ -40,7 +40,7 @@ export class Save {
   private readonly name: string;
   /** Unset for a single file. */
   private readonly packer: ZipPacker | undefined;
-  private jobs: Job[] = [];
+  private readonly running = new Map<Part, Job>();
   private isCancelled = false;
 
   constructor(
@@ -83,15 +83,20 @@ export class Save {
     this.stopIfCancelled();
 
     const fetching = Promise.all(parts.map((part) => this.fetch(part)));
+    activity.finishEarly = () => this.stopFetching();
     activity.enter("moving", () => ({
-      doneBytes: parts.reduce((sum, { tally }) => sum + tally.totals.sentBytes, 0),
-      totalBytes: parts.reduce((sum, { tally }) => sum + tally.totals.totalBytes, 0),
+      doneBytes: this.total("sentBytes"),
+      totalBytes: this.total("totalBytes"),
+      holdUp: this.holdUp(),
     }));
     await fetching;
     activity.note(describeFailed(items));
 
-    if (packer) activity.enter("packing");
     const whole = this.slots.filter(([, item]) => item.status === "done");
+    if (packer) {
+      activity.title.value = describeItems(whole.map(([, item]) => item));
+      activity.enter("packing");
+    }
     const blob = await spool.join(packer ? packer.partsOf(whole) : whole.map(([slot]) => slot));
     this.stopIfCancelled();
     return { name: this.name, blob };
@@ -99,8 +104,27 @@ export class Save {
 
   cancel(): void {
     this.isCancelled = true;
-    for (const job of this.jobs) job.cancel();
-    this.jobs = [];
+    this.stopFetching();
+  }
+
+  private stopFetching(): void {
+    for (const job of this.running.values()) job.cancel();
+  }
+
+  private total(field: keyof Tally["totals"]): number {
+    return this.parts.reduce((sum, { tally }) => sum + tally.totals[field], 0);
+  }
+
+  private holdUp(): HoldUp | undefined {
+    const wholeCount = this.total("doneCount");
+    if (!this.packer || wholeCount === 0) return undefined;
+    if (this.client.state().status !== "open") return { wholeCount, by: "the host" };
+    const drops = this.client.feed();
+    const arriving = new Set(drops.flatMap(({ id, status }) => (status === "arriving" ? id : [])));
+    const awaited = [...this.running.keys()];
+    if (!awaited.every(({ drop }) => arriving.has(drop.id))) return undefined;
+    const [by, another] = new Set(awaited.map(({ sender }) => sender));
+    return by ? { wholeCount, by: another ? "the senders" : by } : undefined;
   }
 
   private get items(): Item[] {
@@ -117,7 +141,8 @@ export class Save {
     if (this.isCancelled) throw new Failure("cancelled");
   }
 
-  private async fetch({ id, drop, indexes, items, tally, slotOf }: Part): Promise<void> {
+  private async fetch(part: Part): Promise<void> {
+    const { id, drop, indexes, items, tally, slotOf } = part;
     for (const item of items) {
       this.spool.resume(slotOf(item), item);
       tally.update(item);
@@ -130,7 +155,7 @@ export class Save {
       sink: this.spool.sink(slotOf),
       onItem: (item) => tally.update(item),
     });
-    this.jobs.push(job);
+    this.running.set(part, job);
     try {
       await job.finished;
     } catch (error) {
@@ -138,6 +163,8 @@ export class Save {
       const { code } = toFailure(error);
       if (this.isCancelled || code === "too-big-for-browser") throw error;
       for (const item of items) if (item.status !== "done") item.errorCode ??= code;
+    } finally {
+      this.running.delete(part);
     }
   }
 

@@ -4,10 +4,18 @@ import { signal } from "@preact/signals";
 
 const TICK_MS = 200;
 
+/** All that a save still lacks is with someone else. */
+export interface HoldUp {
+  by: string;
+  /** How many items it has already. */
+  wholeCount: number;
+}
+
 export interface Progress {
   doneBytes: number;
   totalBytes: number;
   pace: Pace | null;
+  holdUp?: HoldUp;
 }
 
 /** `preparing` and `packing` are local work. */
@@ -27,6 +35,8 @@ export class Activity {
   onDismiss = () => {};
   /** Retries a failed one, or saves a finished one again. */
   again: (() => void) | null = null;
+  /** Ends a save with the items that it has. */
+  finishEarly = () => {};
   private timer: ReturnType<typeof setInterval> | undefined;
 
   constructor(
@@ -47,9 +57,9 @@ export class Activity {
     if (!read) return;
     const meter = createSpeedMeter();
     const sample = () => {
-      const { doneBytes, totalBytes } = read();
-      meter.record(doneBytes, Date.now());
-      this.progress.value = { doneBytes, totalBytes, pace: meter.pace(totalBytes, Date.now()) };
+      const reading = read();
+      meter.record(reading.doneBytes, Date.now());
+      this.progress.value = { ...reading, pace: meter.pace(reading.totalBytes, Date.now()) };
     };
     this.timer = setInterval(sample, TICK_MS);
     sample();

@@ -70,6 +70,7 @@ export class SendStore {
       // A browser cannot read a changed or moved file again until it is picked again.
       activity.again = null;
       activity.note(describeFailed(items));
+      activity.title.value = describeItems(items.filter((item) => item.status === "done"));
       this.activities.finish(activity);
     } catch (error) {
       this.activities.fail(activity, toFailure(error));
