@@ -1,7 +1,7 @@
-import { readdirSync } from "node:fs";
+import { readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect } from "vitest";
-import { hasBrowser } from "./support/browser.ts";
+import { hasBrowser, lanLink } from "./support/browser.ts";
 import { hashFile, hashTree, MIB, makeTree } from "./support/files.ts";
 import { unzip } from "./support/guest-checks.ts";
 import { makeFiles, openRoom } from "./support/guest-room.ts";
@@ -94,5 +94,30 @@ describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
       trip: "folder",
       "trip/a.jpg": await hashFile(join(trip, "a.jpg")),
     });
+  });
+
+  test("more than a phone's private tab holds comes in parts, without the film that it cannot hold", async ({
+    lab,
+  }) => {
+    const photos = Object.fromEntries([1, 2, 3, 4, 5, 6].map((n) => [`${n}.jpg`, 5 * MIB]));
+    const trip = await makeTree(join(lab.folder(), "trip"), { "0.mp4": 30 * MIB, ...photos });
+    const flags = ["--user-agent=Mozilla/5.0 (Linux; Android 10) Chrome/130.0.0.0 Mobile"];
+    const { browser, url } = await openRoom(lab, [trip], { flags });
+    const saver = await browser.newGuest({ isPrivate: true });
+    await saver.open(lanLink(url));
+
+    const saved = {};
+    for (const left of ["5 items", "3 items", "1 item"]) {
+      await saver.press("Save all");
+      await saver.sees(`${left} not saved yet`);
+      await saver.sees("Left out trip/0.mp4. Too big for this browser.");
+      const zip = await saver.downloaded("trip.zip");
+      Object.assign(saved, await hashTree(join(unzip(lab, zip), "trip")));
+      rmSync(zip);
+    }
+    await saver.press("Save all");
+    await saver.sees("outside private browsing");
+    rmSync(join(trip, "0.mp4"));
+    expect(saved).toEqual(await hashTree(trip));
   });
 });

@@ -4,6 +4,7 @@ import { kindOf } from "@dfs/core/transfer/item-kind";
 import { safeText } from "@dfs/core/util/safe-text";
 import { formatCount } from "@dfs/view/format";
 import { FAILURE_WORDING, type Wording } from "@dfs/view/wording";
+import type { Portion } from "./saving/portion";
 
 /** The name of a lone file or folder, or else a count such as "12 photos". */
 export function describeItems(items: readonly OfferedItem[]): string {
@@ -21,6 +22,18 @@ export function describeItems(items: readonly OfferedItem[]): string {
 export function describeLeftOut(path: string, count: number, reason: Wording): string {
   const others = count > 1 ? ` and ${formatCount(count - 1, "other")}` : "";
   return `Left out ${safeText(path)}${others}. ${reason.title}.`;
+}
+
+export function describeRest({ laterCount, tooBig }: Portion): string {
+  const [first] = tooBig;
+  const reason = FAILURE_WORDING["too-big-for-browser"];
+  const notes = first ? [describeLeftOut(first.path, tooBig.length, reason)] : [];
+  if (laterCount > 0) {
+    notes.push(
+      `Too much for one download. Save the other ${formatCount(laterCount, "item")} next.`,
+    );
+  }
+  return notes.join(" ");
 }
 
 /** Throws when nothing arrived. Otherwise says what did not, if anything. */

@@ -1,4 +1,3 @@
-import { Failure } from "@dfs/core/failure";
 import { isHandheld, isIos } from "../platform/browser";
 
 /** Safari keeps a download in memory, and iOS ends a tab that holds much more. */
@@ -14,14 +13,18 @@ const CHROMIUM = isHandheld
   : { inMemoryBytes: 1e9, quotaPerByte: 6 };
 /** Above a private tab's quota, where a trial that passed would really take the memory. */
 const LEAST_TRIAL_BYTES = 5e9;
+const TRIAL_STEP = 0.9;
 
-/** Refuses a save that this browser cannot hold, before anything is fetched. */
-export async function checkCapacity(bytes: number): Promise<void> {
-  const fits = isIos
-    ? bytes <= IOS_BYTES
-    : bytes <= CHROMIUM.inMemoryBytes ||
-      (await quotaAllows(Math.max(bytes * CHROMIUM.quotaPerByte, LEAST_TRIAL_BYTES)));
-  if (!fits) throw new Failure("too-big-for-browser");
+const SURE_BYTES = isIos ? IOS_BYTES : CHROMIUM.inMemoryBytes;
+/** A finished save of this size may be in the way of the next. */
+export const BULKY_BYTES = SURE_BYTES / 10;
+
+/** How many of these bytes one save can hold. */
+export async function capacityFor(bytes: number): Promise<number> {
+  for (let tried = bytes; !isIos && tried > SURE_BYTES; tried = Math.floor(tried * TRIAL_STEP)) {
+    if (await quotaAllows(Math.max(tried * CHROMIUM.quotaPerByte, LEAST_TRIAL_BYTES))) return tried;
+  }
+  return Math.min(bytes, SURE_BYTES);
 }
 
 /**

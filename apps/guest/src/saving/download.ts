@@ -11,14 +11,19 @@ export interface ReadyFile {
   blob: Blob;
 }
 
-/** Hands a file to the browser's downloads. The page cannot see what becomes of it. */
-export function download({ name, blob }: ReadyFile): void {
+/**
+ * Hands a file to the browser's downloads. The page cannot see what becomes of it. The result lets
+ * go of the file early.
+ */
+export function download({ name, blob }: ReadyFile): () => void {
   const link = document.createElement("a");
   // This type keeps the browser from showing the file as a page, or changing its extension.
   link.href = URL.createObjectURL(blob.slice(0, blob.size, "application/octet-stream"));
   link.download = name;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), URL_LIFE_MS);
+  const release = () => URL.revokeObjectURL(link.href);
+  setTimeout(release, URL_LIFE_MS);
+  return release;
 }
 
 export function asksToKeep(name: string): boolean {

@@ -1,7 +1,7 @@
 import { Failure, toFailure } from "@dfs/core/failure";
 import type { Drop } from "@dfs/core/hosting/feed";
 import type { Job, RoomClient } from "@dfs/core/hosting/member/client-types";
-import { type Item, titleOf, totalSize } from "@dfs/core/transfer/item";
+import { type Item, titleOf } from "@dfs/core/transfer/item";
 import { baseName, localName } from "@dfs/core/transfer/paths";
 import { Tally } from "@dfs/core/transfer/tally";
 import { safeText } from "@dfs/core/util/safe-text";
@@ -10,13 +10,9 @@ import { Spool } from "../spool/spool";
 import type { Activity, HoldUp } from "../stores/activity";
 import type { Choice } from "../stores/session";
 import { describeFailed, describeItems } from "../words";
-import { checkCapacity } from "./capacity";
 import type { ReadyFile } from "./download";
 import { WINDOWS_NAMES, zipNames } from "./zip-names";
 import { ZipPacker } from "./zip-packer";
-
-/** Naming and listing them holds up the page, for a second or two at this count. */
-const MAX_ZIP_ENTRIES = 65_535;
 
 export interface Wanted {
   drop: Drop;
@@ -75,9 +71,6 @@ export class Save {
 
   async run(): Promise<ReadyFile> {
     const { items, parts, spool, packer, activity } = this;
-    if (items.length === 0) throw new Failure("withdrawn");
-    if (items.length > MAX_ZIP_ENTRIES) throw new Failure("too-big-for-browser");
-    await checkCapacity(totalSize(items));
     if (packer) await this.nameEntries(packer);
     await spool.restore();
     this.stopIfCancelled();

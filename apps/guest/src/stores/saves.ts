@@ -1,15 +1,19 @@
 import { Failure, toFailure } from "@dfs/core/failure";
 import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
 import { pickItems, withLivePairs } from "@dfs/core/hosting/feed-items";
+import { totalSize } from "@dfs/core/transfer/item";
 import { toUtf8 } from "@dfs/core/util/bytes";
 import { newId, uuidFrom } from "@dfs/core/util/ids";
 import { computed, effect, signal, untracked } from "@preact/signals";
 import { browserCrypto } from "../platform/crypto";
-import { download } from "../saving/download";
+import { capacityFor } from "../saving/capacity";
+import { firstPortion } from "../saving/portion";
 import { Save, type Wanted } from "../saving/save";
 import { Journal, keepJournals } from "../spool/journal";
 import type { Spool } from "../spool/spool";
+import { describeItems, describeRest } from "../words";
 import { Activity, type ActivityStore } from "./activity";
+import { Downloads } from "./downloads";
 import type { RoomStore } from "./room";
 import type { Choice, TabSession } from "./session";
 
@@ -40,8 +44,9 @@ export class SaveStore {
   private readonly runningMarks = computed(() =>
     toMarks(this.running.value.flatMap((save) => save.choices)),
   );
-  /** What failed or was cancelled, which is not tried again unasked. */
+  /** What failed, was cancelled or did not fit, which is not tried again unasked. */
   private readonly givenUp: Choice[] = [];
+  private readonly downloads;
   private readonly isAutoSaving = signal(false);
 
   /** Everyone else's items that are neither saved nor on their way, oldest first. */
@@ -59,6 +64,7 @@ export class SaveStore {
     private readonly session: TabSession,
     private readonly activities: ActivityStore,
   ) {
+    this.downloads = new Downloads(activities);
     this.saved = signal(session.data.saved);
     this.autoSaveAfter = signal(session.data.autoSaveAfter);
     void keepJournals(session.data.unfinished.map((save) => save.id));
@@ -81,22 +87,27 @@ export class SaveStore {
   }
 
   saveItem(drop: Drop, index: number): void {
-    void this.save([{ drop: drop.number, indexes: [index] }]);
+    this.saveByHand([{ drop: drop.number, indexes: [index] }]);
   }
 
   /** What is left of the drop, or all of it again once it is saved. */
   saveDrop(drop: Drop): void {
     const isAgain = this.countUnsaved(drop) === 0;
-    void this.save([isAgain ? { drop: drop.number, indexes: null } : this.restOf(drop)]);
+    this.saveByHand([isAgain ? { drop: drop.number, indexes: null } : this.restOf(drop)]);
   }
 
   saveAll(): void {
-    void this.save(this.unsaved.value.map(({ drop }) => this.restOf(drop)));
+    this.saveByHand(this.unsaved.value.map(({ drop }) => this.restOf(drop)));
   }
 
   setAutoSave(isOn: boolean): void {
     this.autoSaveAfter.value = isOn ? (this.room.feed.value[0]?.value.number ?? -1) : null;
     this.session.update({ autoSaveAfter: this.autoSaveAfter.value });
+  }
+
+  private saveByHand(choices: Choice[]): void {
+    this.downloads.makeRoom();
+    void this.save(choices);
   }
 
   /** One download at a time: what comes meanwhile goes together into the next. */
@@ -140,7 +151,17 @@ export class SaveStore {
     this.activities.add(activity);
     this.setRunning([...this.running.value, { id, choices }]);
     try {
-      const wanted = await this.lookUp(choices, id);
+      const asked = await this.lookUp(choices, id);
+      const items = asked.flatMap((part) => part.items);
+      if (items.length === 0) throw new Failure("withdrawn");
+      activity.title.value = describeItems(items);
+      const isFirst = !this.downloads.hasMadeBulky;
+      const capacity = await capacityFor(totalSize(items) * (isFirst ? 1 : 2));
+      const portion = firstPortion(asked, capacity, isFirst);
+      const wanted = portion.now;
+      activity.note(describeRest(portion));
+      // Downloads that follow at once would not leave each other room.
+      if (portion.laterCount + portion.tooBig.length > 0) this.givenUp.push(...choices);
       if (!this.activities.list.value.includes(activity)) throw new Failure("cancelled");
       // Only the host tells a drop's id, so what this tab stores cannot open the journal.
       const seed = toUtf8(`dfs spool ${wanted[0]?.drop.id}`);
@@ -149,8 +170,7 @@ export class SaveStore {
       spool = save.spool;
       activity.onDismiss = () => save.cancel();
       const file = await save.run().finally(() => save.cancel());
-      download(file);
-      activity.again = () => download(file);
+      this.downloads.start(file, activity);
       this.givenUp.push(...save.outcome("failed"));
       this.markSaved(save.outcome("done"));
       this.activities.finish(activity);
@@ -158,7 +178,7 @@ export class SaveStore {
       this.givenUp.push(...choices);
       activity.again = () => {
         this.activities.dismiss(activity);
-        void this.save(choices);
+        this.saveByHand(choices);
       };
       this.activities.fail(activity, toFailure(error));
     } finally {
