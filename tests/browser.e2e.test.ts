@@ -111,6 +111,7 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page", () => {
     expect(readFileSync(await guest.downloaded("_img src=x_secret-plan.txt"), "utf8")).toBe(
       content,
     );
+    await guest.sees("is renamed to open on any system: _img src=x_secret-plan.txt.");
     await guest.sendFiles([path]);
     await guest.sendText(text);
     await guest.press("Copy");

@@ -5,6 +5,7 @@ import { safeText } from "@dfs/core/util/safe-text";
 import { formatCount } from "@dfs/view/format";
 import { FAILURE_WORDING, type Wording } from "@dfs/view/wording";
 import type { Portion } from "./saving/portion";
+import { portablePath } from "./saving/zip-names";
 
 /** The name of a lone file or folder, or else a count such as "12 photos". */
 export function describeItems(items: readonly OfferedItem[]): string {
@@ -34,6 +35,14 @@ export function describeRest({ laterCount, tooBig }: Portion): string {
     );
   }
   return notes.join(" ");
+}
+
+export function describeRenamed(paths: readonly string[]): string | null {
+  const changed = paths.filter((path) => portablePath(path) !== path);
+  const [first] = changed;
+  if (!first) return null;
+  const others = changed.length > 1 ? `, like ${formatCount(changed.length - 1, "other")}` : "";
+  return `${safeText(first)} is renamed to open on any system${others}: ${portablePath(first)}.`;
 }
 
 /** Throws when nothing arrived. Otherwise says what did not, if anything. */

@@ -2,16 +2,15 @@ import { Failure, toFailure } from "@dfs/core/failure";
 import type { Drop } from "@dfs/core/hosting/feed";
 import type { Job, RoomClient } from "@dfs/core/hosting/member/client-types";
 import { type Item, titleOf } from "@dfs/core/transfer/item";
-import { baseName, localName } from "@dfs/core/transfer/paths";
+import { baseName } from "@dfs/core/transfer/paths";
 import { Tally } from "@dfs/core/transfer/tally";
-import { safeText } from "@dfs/core/util/safe-text";
 import type { Journal } from "../spool/journal";
 import { Spool } from "../spool/spool";
 import type { Activity, HoldUp } from "../stores/activity";
 import type { Choice } from "../stores/session";
-import { describeFailed, describeItems } from "../words";
+import { describeFailed, describeItems, describeRenamed } from "../words";
 import type { ReadyFile } from "./download";
-import { WINDOWS_NAMES, zipNames } from "./zip-names";
+import { portablePath, zipNames } from "./zip-names";
 import { ZipPacker } from "./zip-packer";
 
 export interface Wanted {
@@ -56,7 +55,8 @@ export class Save {
     this.packer = isZip ? new ZipPacker() : undefined;
     this.spool = new Spool(journal, this.packer?.leadOf);
     const name = isZip ? `${zipTitle(wanted)}.zip` : baseName(only?.path ?? "");
-    this.name = localName(safeText(name), WINDOWS_NAMES);
+    this.name = portablePath(name.replaceAll("/", "_"));
+    activity.note(describeRenamed(isZip ? this.items.map((item) => item.path) : [name]));
     activity.title.value = isZip ? describeItems(this.items) : this.name;
     activity.fileName.value = this.name;
   }

@@ -23,6 +23,10 @@ it("changes only what Windows forbids", async () => {
   ]);
 });
 
+it("takes out direction marks, which could pass a program off as a photo", async () => {
+  expect(await zipNames([group(["x/\u202egpj.exe"])])).toEqual(["x/\ufffdgpj.exe"]);
+});
+
 it("keeps both of two names that differ only in case or Unicode form", async () => {
   const names = await zipNames([group(["x/a.txt", "x/A.txt", "é", "e\u0301"])]);
   expect(names).toEqual(["x/a.txt", "x/A (1).txt", "é", "e\u0301 (1)"]);

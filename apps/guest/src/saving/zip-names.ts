@@ -2,8 +2,17 @@ import type { FileInfo } from "@dfs/core/ports/files";
 import { InboxPlacer } from "@dfs/core/transfer/inbox-placer";
 import type { OfferedItem } from "@dfs/core/transfer/item";
 import { localName, offeredName } from "@dfs/core/transfer/paths";
+import { safeText } from "@dfs/core/util/safe-text";
 
-export const WINDOWS_NAMES = { style: "windows", maxBytes: 255 } as const;
+const WINDOWS_NAMES = { style: "windows", maxBytes: 255 } as const;
+
+/** The path as any system can hold and show it. */
+export function portablePath(path: string): string {
+  return safeText(path)
+    .split("/")
+    .map((name) => localName(name, WINDOWS_NAMES))
+    .join("/");
+}
 
 /** The items of one drop. With a `folder`, they go inside it. */
 export interface ZipGroup {
@@ -42,7 +51,7 @@ export async function zipNames(groups: readonly ZipGroup[]): Promise<string[]> {
     const placer = await InboxPlacer.open(disk, root);
     for (let at = 0; at < items.length; ) {
       const together = items.slice(at, at + (items[at + 1]?.isClip ? 2 : 1));
-      const paths = together.map((item) => item.path);
+      const paths = together.map((item) => safeText(item.path));
       const isFolder = together[0]?.type === "folder";
       const chosen = isFolder
         ? await Promise.all(paths.map((path) => placer.folderFor(path)))
