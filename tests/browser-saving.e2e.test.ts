@@ -120,4 +120,16 @@ describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
     rmSync(join(trip, "0.mp4"));
     expect(saved).toEqual(await hashTree(trip));
   });
+
+  test("a ZIP that the browser threw away can be had again after a reload", async ({ lab }) => {
+    const trip = await makeTree(join(lab.folder(), "trip"), { "a.jpg": 1, "b.jpg": 2 });
+    const { browser, url } = await openRoom(lab, [trip]);
+    const saver = await browser.join(url);
+    await saver.press("Save all");
+    rmSync(await saver.downloaded("trip.zip"));
+    await saver.page.reload();
+    await saver.press("Save all again");
+    const saved = unzip(lab, await saver.downloaded("trip.zip"));
+    expect(await hashTree(join(saved, "trip"))).toEqual(await hashTree(trip));
+  });
 });

@@ -160,7 +160,7 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page", () => {
     await guest.sees("plan.txt");
 
     await host.run.kill("SIGINT");
-    await guest.sees("The host ended this session");
+    await guest.sees(/The host ended this session.*You had not saved 1 item/);
     expect(await guest.page.evaluate(() => Object.values(sessionStorage).join(""))).toBe("");
   });
 

@@ -1,6 +1,6 @@
 import type { Drop } from "@dfs/core/hosting/feed";
 import { formatCount } from "@dfs/view/format";
-import { type Signal, useComputed } from "@preact/signals";
+import type { Signal } from "@preact/signals";
 import { Download, Images } from "lucide-preact";
 import type { VNode } from "preact";
 import { useStores } from "../stores/stores";
@@ -43,7 +43,8 @@ export function Feed() {
 
 function Toolbar() {
   const { room, saves } = useStores();
-  const unsaved = useComputed(() => saves.unsaved.value.reduce((sum, { count }) => sum + count, 0));
+  const unsaved = saves.unsavedCount;
+  const isAllSaved = saves.isAllSaved.value;
   return (
     <div class="toolbar">
       <div class="grow">
@@ -51,6 +52,7 @@ function Toolbar() {
         {unsaved.value > 0 && (
           <p class="meta">{formatCount(unsaved.value, "item")} not saved yet</p>
         )}
+        {isAllSaved && <p class="meta">All saved</p>}
       </div>
       <label class="switch">
         <input
@@ -68,12 +70,12 @@ function Toolbar() {
         </span>
       </label>
       <Button
-        look="filled"
-        icon={Download}
-        disabled={unsaved.value === 0}
+        look={isAllSaved ? "outlined" : "filled"}
+        icon={isAllSaved ? undefined : Download}
+        disabled={unsaved.value === 0 && !isAllSaved}
         onClick={() => saves.saveAll()}
       >
-        Save all
+        {isAllSaved ? "Save all again" : "Save all"}
       </Button>
     </div>
   );

@@ -1,3 +1,4 @@
+import { formatCount } from "@dfs/view/format";
 import { useComputed } from "@preact/signals";
 import { useStores } from "../stores/stores";
 import { Activities } from "./activities";
@@ -15,6 +16,7 @@ export function Page() {
     // The host may have opened another room since this tab's link or session was made.
     return (
       <Ended code={errorCode === "room-closed" && !mode ? "bad-key" : errorCode}>
+        <Missed />
         <Activities />
       </Ended>
     );
@@ -22,6 +24,11 @@ export function Page() {
   if (mode) return JOINED;
   if (code) return <Verify {...code} />;
   return status === "lost" || status === "reconnecting" ? <Unreachable /> : <Connecting />;
+}
+
+function Missed() {
+  const count = useStores().saves.unsavedCount.value;
+  return count > 0 ? <p class="support">You had not saved {formatCount(count, "item")}.</p> : null;
 }
 
 /** One element for good, so that a change of state does not redraw the feed. */

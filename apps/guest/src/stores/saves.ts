@@ -49,14 +49,26 @@ export class SaveStore {
   private readonly downloads;
   private readonly isAutoSaving = signal(false);
 
-  /** Everyone else's items that are neither saved nor on their way, oldest first. */
-  readonly unsaved = computed(() =>
+  /** Everyone else's drops, oldest first. */
+  private readonly offered = computed(() =>
     this.room.feed.value
       .map((drop) => drop.value)
       .filter((drop) => drop.senderId !== this.room.selfId.value)
-      .map((drop) => ({ drop, count: this.countUnsaved(drop) }))
-      .filter(({ count }) => count > 0)
+      .filter((drop) => drop.unavailable.length < drop.itemCount)
       .reverse(),
+  );
+  private readonly unsaved = computed(() =>
+    this.offered.value.filter((drop) => this.countUnsaved(drop) > 0),
+  );
+  /** Their items that are neither saved nor on their way. */
+  readonly unsavedCount = computed(() =>
+    this.unsaved.value.reduce((sum, drop) => sum + this.countUnsaved(drop), 0),
+  );
+  readonly isAllSaved = computed(
+    () =>
+      this.offered.value.length > 0 &&
+      this.unsavedCount.value === 0 &&
+      this.running.value.length === 0,
   );
 
   constructor(
@@ -96,8 +108,13 @@ export class SaveStore {
     this.saveByHand([isAgain ? { drop: drop.number, indexes: null } : this.restOf(drop)]);
   }
 
+  /** What is left of every drop, or all of them again once they are saved. */
   saveAll(): void {
-    this.saveByHand(this.unsaved.value.map(({ drop }) => this.restOf(drop)));
+    this.saveByHand(
+      this.isAllSaved.value
+        ? this.offered.value.map((drop) => ({ drop: drop.number, indexes: null }))
+        : this.unsaved.value.map((drop) => this.restOf(drop)),
+    );
   }
 
   setAutoSave(isOn: boolean): void {
@@ -116,7 +133,6 @@ export class SaveStore {
     if (after === null || this.isAutoSaving.value || this.room.hasEnded.value) return;
     const givenUp = toMarks(this.givenUp);
     const fresh = this.unsaved.value
-      .map(({ drop }) => drop)
       .filter((drop) => drop.number > after && drop.status !== "arriving")
       .filter((drop) => this.countUnsaved(drop, givenUp) > 0);
     if (fresh.every(isTextOnly)) return;
