@@ -1,7 +1,8 @@
 import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import { describe, expect } from "vitest";
 import { hasBrowser } from "./support/browser.ts";
-import { MIB } from "./support/files.ts";
+import { MIB, makeTree } from "./support/files.ts";
 import { makeFiles, openRoom } from "./support/guest-room.ts";
 import { test } from "./support/test.ts";
 import { tapLink } from "./support/wiretap.ts";
@@ -28,7 +29,7 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page's feed", () => {
     await other.sees("3 items not saved yet");
     await sender.press("Take back");
     await other.sees("1 item not saved yet");
-    expect(await other.text()).not.toContain("IMG.MOV");
+    expect(await other.text()).not.toMatch(/IMG\.MOV|9 B/);
   });
 
   test("on a small phone, a running transfer shows above a finished one", async ({ lab }) => {
@@ -42,5 +43,31 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page's feed", () => {
     await guest.sendFiles(await makeFiles(lab, { "film.mp4": 32 * MIB }));
     const running = await guest.page.waitForSelector("[data-phase=moving]");
     expect(await running.isIntersectingViewport({ threshold: 0.99 })).toBe(true);
+  });
+
+  test("on a small phone, long names keep their endings, and a file shows beside a folder", async ({
+    lab,
+  }) => {
+    const { browser, url } = await openRoom(lab);
+    const [reader, sender] = [await browser.join(url), await browser.join(url)];
+    const long = "The one that stayed in the big tent";
+    await reader.setName(long);
+    await sender.sees(long);
+    await sender.setName(long);
+    const source = await makeTree(lab.folder(), { "trip/a.txt": 1, [`${long}.pdf`]: 2 });
+    await sender.dropFromDesktop([join(source, "trip"), join(source, `${long}.pdf`)]);
+
+    await reader.page.bringToFront();
+    await reader.page.setViewport(SMALL_PHONE);
+    await reader.sees(`${long}.pdf`);
+    const endings = await reader.page.$$eval(".card .name", (names) =>
+      names.flatMap((name) => {
+        const ending = document.createRange();
+        ending.selectNode(name.lastChild.lastChild);
+        const { right } = name.getBoundingClientRect();
+        return ending.getBoundingClientRect().right <= right + 1 ? String(ending) : [];
+      }),
+    );
+    expect(endings).toEqual([" (2)", ".txt", ".pdf"]);
   });
 });

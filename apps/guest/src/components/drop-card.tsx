@@ -10,6 +10,7 @@ import { Message } from "./message";
 import { Avatar, Badge } from "./ui/badge";
 import { Button } from "./ui/button";
 import { ProgressBar } from "./ui/progress-bar";
+import { ShortName } from "./ui/short-name";
 
 const MAX_PICTURES = 6;
 const MAX_ROWS = 3;
@@ -21,15 +22,17 @@ export function DropCard({ drop: source }: { drop: Signal<Drop> }) {
   const sender = useComputed(() => room.senderOf(source.value)).value;
   const isMine = drop.senderId === room.selfId.value;
   const count = drop.itemCount - drop.unavailable.length;
-  const contents = isTextOnly(drop)
-    ? "Text"
-    : `${formatCount(count, "item")} · ${formatSize(drop.totalBytes)}`;
+  // The drop's size includes the items that it has lost.
+  const size = count === drop.itemCount ? ` · ${formatSize(drop.totalBytes)}` : "";
+  const contents = isTextOnly(drop) ? "Text" : formatCount(count, "item") + size;
   return (
     <li class="card" data-status={drop.status}>
       <div class="row">
         <Avatar id={drop.senderId} name={sender} />
         <div class="grow">
-          <h3 class="name clip">{isMine ? "You" : sender}</h3>
+          <h3 class="name">
+            <ShortName name={isMine ? "You" : sender} />
+          </h3>
           <p class="meta one-line">
             <span class="clip">{contents}</span>
             <span>{`\u00a0· ${timeOfDay.format(drop.createdAt)}`}</span>
@@ -91,7 +94,7 @@ function Preview({ source }: { source: Signal<Drop> }) {
   const pictures = items.filter(isPicture).slice(0, MAX_PICTURES);
   const rows = items.filter((item) => !isPicture(item) && !item.isClip).slice(0, MAX_ROWS);
   const count = drop.itemCount - drop.unavailable.length;
-  const isFolder = first?.path.includes("/");
+  const isFolder = first && items.every(({ path }) => path.startsWith(`${drop.title}/`));
   const hidden = count - pictures.length - rows.length - items.filter((item) => item.isClip).length;
   const isAlbum = !isFolder && rows.length === 0 && pictures.length > 0;
   const showAll = () => {

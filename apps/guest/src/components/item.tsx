@@ -21,6 +21,7 @@ import { useEffect, useState } from "preact/hooks";
 import { useStores } from "../stores/stores";
 import { Message } from "./message";
 import { Button } from "./ui/button";
+import { ShortName } from "./ui/short-name";
 import { useInSight } from "./ui/use-in-sight";
 
 const ICONS: Record<ItemKind, LucideIcon> = {
@@ -90,7 +91,9 @@ export function ItemRow({ drop, item, hasAction }: ItemProps & { hasAction: bool
     <li class="row">
       <Picture drop={drop} item={item} />
       <div class="grow">
-        <p class="name clip">{safeText(baseName(item.path))}</p>
+        <p class="name">
+          <ShortName name={safeText(baseName(item.path))} />
+        </p>
         <p class="meta clip">{folder ? `${size} · ${folder}` : size}</p>
       </div>
       {hasAction && <ItemAction drop={drop} item={item} />}
@@ -103,8 +106,8 @@ export function ItemTile({ drop, item }: ItemProps) {
     <li class="tile">
       <Picture drop={drop} item={item} />
       <ItemAction drop={drop} item={item} />
-      <p class="meta clip" title={safeText(item.path)}>
-        {safeText(baseName(item.path))}
+      <p class="meta" title={safeText(item.path)}>
+        <ShortName name={safeText(baseName(item.path))} />
       </p>
     </li>
   );

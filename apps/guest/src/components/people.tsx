@@ -7,6 +7,7 @@ import { useId, useState } from "preact/hooks";
 import { useStores } from "../stores/stores";
 import { Avatar, Badge } from "./ui/badge";
 import { Button } from "./ui/button";
+import { ShortName } from "./ui/short-name";
 
 export function People() {
   const { room, sheet } = useStores();
@@ -47,7 +48,9 @@ function Person({ member, isSelf }: { member: Member; isSelf: boolean }) {
     <li class="row">
       <Avatar id={id} name={name} />
       <div class="grow">
-        <p class="name clip">{name}</p>
+        <p class="name">
+          <ShortName name={name} />
+        </p>
         <p class={`meta presence tone-${online ? "success" : "neutral"}`}>
           {isSelf ? "You" : !online ? "Away" : busy ? "Transferring" : "Here"}
         </p>

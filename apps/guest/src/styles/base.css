@@ -90,6 +90,10 @@ button:disabled {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.short-name {
+  display: flex;
+  white-space: pre;
+}
 /* What does not fit wraps out of sight, whole. */
 .one-line {
   display: flex;

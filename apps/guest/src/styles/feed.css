@@ -170,7 +170,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(140px, 45%), 1fr));
   gap: 12px 8px;
 }
 .tile {

@@ -22,7 +22,7 @@ export function Avatar({ id, name }: { id: string; name: string }) {
   const tone = AVATAR_TONES[Number.parseInt(id.slice(0, 4), 16) % AVATAR_TONES.length];
   return (
     <span class={`avatar tone-${tone}`} aria-hidden="true">
-      {[...name][0]?.toUpperCase()}
+      {(/[\p{L}\p{N}]/u.exec(name) ?? [...name])[0]?.toUpperCase()}
     </span>
   );
 }
