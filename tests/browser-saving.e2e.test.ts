@@ -26,6 +26,15 @@ async function dropSlowly(lab, { browser, url }) {
   return { film: paths[2], goOn };
 }
 
+/** The page takes such a tab to hold 24 MB. */
+async function joinFromPrivatePhone(lab, paths) {
+  const flags = ["--user-agent=Mozilla/5.0 (Linux; Android 10) Chrome/130.0.0.0 Mobile"];
+  const { browser, url } = await openRoom(lab, paths, { flags });
+  const guest = await browser.newGuest({ isPrivate: true });
+  await guest.open(lanLink(url));
+  return guest;
+}
+
 describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
   test("automatic saving takes the rest of a drop of which one item was saved by hand", async ({
     lab,
@@ -101,10 +110,7 @@ describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
   }) => {
     const photos = Object.fromEntries([1, 2, 3, 4, 5, 6].map((n) => [`${n}.jpg`, 5 * MIB]));
     const trip = await makeTree(join(lab.folder(), "trip"), { "0.mp4": 30 * MIB, ...photos });
-    const flags = ["--user-agent=Mozilla/5.0 (Linux; Android 10) Chrome/130.0.0.0 Mobile"];
-    const { browser, url } = await openRoom(lab, [trip], { flags });
-    const saver = await browser.newGuest({ isPrivate: true });
-    await saver.open(lanLink(url));
+    const saver = await joinFromPrivatePhone(lab, [trip]);
 
     const saved = {};
     for (const left of ["5 items", "3 items", "1 item"]) {
@@ -119,6 +125,19 @@ describe.skipIf(!hasBrowser("Chromium"))("saving from the guest page", () => {
     await saver.sees("outside private browsing");
     rmSync(join(trip, "0.mp4"));
     expect(saved).toEqual(await hashTree(trip));
+  });
+
+  test("what came in parts can be saved again, down to its last part", async ({ lab }) => {
+    const paths = await makeFiles(lab, { "1.mp4": 12 * MIB, "2.mp4": 12 * MIB });
+    const saver = await joinFromPrivatePhone(lab, paths);
+    for (const button of ["Save all", "Save all again"]) {
+      await saver.press(button);
+      rmSync(await saver.downloaded("1.mp4"));
+      await saver.press("Save all");
+      const last = await saver.downloaded("2.mp4");
+      expect(await hashFile(last)).toBe(await hashFile(paths[1]));
+      rmSync(last);
+    }
   });
 
   test("a ZIP that the browser threw away can be had again after a reload", async ({ lab }) => {

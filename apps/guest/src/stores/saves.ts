@@ -188,7 +188,10 @@ export class SaveStore {
       const file = await save.run().finally(() => save.cancel());
       this.downloads.start(file, activity);
       this.givenUp.push(...save.outcome("failed"));
-      this.markSaved(save.outcome("done"));
+      // Drops that are saved again in parts start afresh, or each press would bring the first part.
+      const afresh = portion.laterCount > 0 ? toMarks(choices) : undefined;
+      const earlier = this.saved.value.filter(({ drop }) => afresh?.get(drop) !== null);
+      this.setSaved([...earlier, ...save.outcome("done")]);
       this.activities.finish(activity);
     } catch (error) {
       this.givenUp.push(...choices);
@@ -222,9 +225,9 @@ export class SaveStore {
     return (await Promise.all(lookUps)).flat();
   }
 
-  private markSaved(choices: Choice[]): void {
-    this.saved.value = [...this.saved.value, ...choices];
-    this.session.update({ saved: this.saved.value });
+  private setSaved(saved: Choice[]): void {
+    this.saved.value = saved;
+    this.session.update({ saved });
   }
 
   private setRunning(running: typeof this.running.value): void {
