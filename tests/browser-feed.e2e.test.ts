@@ -45,6 +45,16 @@ describe.skipIf(!hasBrowser("Chromium"))("the guest page's feed", () => {
     expect(await running.isIntersectingViewport({ threshold: 0.99 })).toBe(true);
   });
 
+  test("on a small phone, a saved photo's card has room for its name", async ({ lab }) => {
+    const { browser, url } = await openRoom(lab, await makeFiles(lab, { "beach.jpg": 9 }));
+    const guest = await browser.join(url);
+    await guest.page.setViewport(SMALL_PHONE);
+    await guest.press("Save all");
+    await guest.downloaded("beach.jpg");
+    const cutOff = (name) => name.scrollWidth - name.clientWidth;
+    expect(await guest.page.$eval(".activity .name", cutOff)).toBe(0);
+  });
+
   test("on a small phone, long names keep their endings, and a file shows beside a folder", async ({
     lab,
   }) => {

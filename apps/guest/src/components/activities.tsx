@@ -56,7 +56,7 @@ function ActivityCard({ activity }: { activity: Activity }) {
   const againButton = again && <Button onClick={again}>{isSaved ? "Save again" : "Retry"}</Button>;
   return (
     <li class="activity" data-phase={phase}>
-      <div class="row">
+      <div class="row activity-head">
         <IconTile icon={isRunning ? arrow : failure ? TriangleAlert : Check} tone={TONES[phase]} />
         <div class="grow">
           <p class="name clip">{title}</p>

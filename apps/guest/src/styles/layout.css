@@ -91,6 +91,15 @@
   float: right;
   margin-left: 10px;
 }
+@media (max-width: 389px) {
+  .activity-head {
+    flex-wrap: wrap;
+  }
+  .activity-head > .outlined {
+    order: 1;
+    width: 100%;
+  }
+}
 
 .drop-target {
   position: fixed;
