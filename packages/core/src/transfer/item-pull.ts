@@ -105,7 +105,8 @@ export class Pull {
     if (!isNext || writing.received > item.size || (bytes.length === 0 && !writing.isReceived)) {
       throw new Failure("bad-message", "data out of place");
     }
-    this.spent += bytes.length;
+    const { length } = bytes;
+    this.spent += length;
     this.streaming = writing.isReceived ? undefined : writing;
 
     writing.steps = this.after(writing.steps, async () => {
@@ -113,7 +114,7 @@ export class Pull {
       await this.limit(() => writing.write(bytes, () => this.lane.isOpen));
       this.services.onChange(item);
       if (item.bytesDone < item.size) this.reporter.staged(item);
-      this.reporter.refund(bytes.length);
+      this.reporter.refund(length);
     });
   }
 

@@ -8,7 +8,10 @@ export interface ItemSink {
    * staged, and marks as done those that turn out to be in place.
    */
   recover(items: readonly Item[]): Promise<void>;
-  /** Writes go on from `item.bytesDone`. At 0, anything staged earlier is gone. */
+  /**
+   * Writes go on from `item.bytesDone`. At 0, anything staged earlier is gone. Once a write has
+   * returned its promise, the sink may hand the bytes' buffer to another thread.
+   */
   open(item: Item): Promise<FileWriter>;
   /** Reads staged bytes, to hash them again after a restart. */
   readStaged(item: Item, offset: number, length: number): Promise<Uint8Array>;

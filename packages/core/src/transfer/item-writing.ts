@@ -34,6 +34,7 @@ export class ItemWriting {
   async write(bytes: Uint8Array, isLaneOpen: () => boolean): Promise<void> {
     const { item, sink, hash } = this;
     const at = item.bytesDone;
+    const end = at + bytes.length;
     if (hash.length < at && this.isStagedWhole) {
       this.isStagedWhole = await hash.catchUp(at, async (offset, length) =>
         isLaneOpen() ? sink.readStaged(item, offset, length) : NO_BYTES,
@@ -47,7 +48,6 @@ export class ItemWriting {
     const outcomes = await Promise.allSettled([this.writer.write(at, bytes), hash.add(at, bytes)]);
     for (const outcome of outcomes) if (outcome.status === "rejected") throw outcome.reason;
 
-    const end = at + bytes.length;
     if (end === item.size) await this.closeWriter(item.modifiedAt);
     item.bytesDone = end;
     if (end - this.checkpointed >= CHECKPOINT_BYTES) await this.checkpoint();
