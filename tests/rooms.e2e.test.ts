@@ -168,7 +168,7 @@ test("dfs share draws its code, and a later session honours no earlier key", asy
   const guest = lab.device("Study computer");
   const first = host.run(["share", "--text", "first", "--out", host.inbox], { json: false });
   const [link, port] = await first.printed(/http:\/\/127\.0\.0\.1:(\d+)\/#\S+/);
-  expect(first.stdout).toMatch(/^[█▀▄ ]{30,}$/m);
+  await first.printed(/^[█▀▄ ]{30,}$/m);
   await first.kill();
 
   const second = host.run(["share", "--text", "second", "--out", host.inbox, "--port", port]);

@@ -6,9 +6,9 @@ import { makeVideo, onLan, status } from "./support/outcomes.ts";
 import { test } from "./support/test.ts";
 
 /** Runs the command on a pseudo-terminal, so that what is written to it counts as typed. */
-function atTerminal(lab, host, { data, name }, args) {
+function atTerminal(lab, host, { data, name }, args, redirection = "") {
   const words = [...COMMAND, "--data", data, "--name", name, ...args];
-  const line = `stty cols 100 rows 30; exec ${words.map((word) => `'${word}'`).join(" ")}`;
+  const line = `stty cols 100 rows 30; exec ${words.map((word) => `'${word}'`).join(" ")} ${redirection}`;
   const script = ["script", "--quiet", "--return", "--command", line, "/dev/null"];
   return lab.spawn(script, { host, env: { NO_COLOR: "1", SHELL: "/bin/sh" } });
 }
@@ -36,6 +36,38 @@ describe
       receiving.answer("n");
 
       expect([await sending.exited, await receiving.exited]).toEqual([3, 3]);
+    });
+
+    test("the QR code sets its own colours, also with standard error sent elsewhere", async ({
+      lab,
+    }) => {
+      const host = lab.network().addHost();
+      const device = lab.device("Kitchen laptop", { host });
+      const sharing = atTerminal(
+        lab,
+        host,
+        device,
+        ["share", "--out", device.inbox],
+        "2>/dev/null",
+      );
+      await sharing.printed(/▀{40}/);
+      expect(sharing.stdout).toContain("\x1b[97;40m████");
+    });
+
+    test("the whole QR code stays on a terminal of 24 lines", async ({ lab }) => {
+      const host = lab.network().addHost();
+      const device = lab.device("Kitchen laptop", { host });
+      const sharing = atTerminal(lab, host, device, [
+        "share",
+        "--text",
+        "Hello",
+        "--out",
+        device.inbox,
+      ]);
+      for (const line of [/You shared/, /remove a drop/, /into a browser/])
+        await sharing.printed(line);
+      const lines = sharing.stdout.split("\n");
+      expect(lines.length - lines.findIndex((line) => line.includes("█"))).toBeLessThanOrEqual(24);
     });
 
     test("keys pause, resume and cancel both sides", async ({ lab }) => {

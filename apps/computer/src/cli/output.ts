@@ -43,6 +43,11 @@ export class Output {
     return this.stderr.isTTY === true && this.held === null && !this.isInBackground;
   }
 
+  /** Either stream will do: through `| tee`, results still reach the terminal. */
+  get hasTerminal(): boolean {
+    return this.results.isTTY === true || this.stderr.isTTY === true;
+  }
+
   /** One JSON line, with `--json` only. */
   event(event: string, fields: object = {}): void {
     if (!this.json) return;

@@ -36,9 +36,9 @@ export async function hostRoom(
     }
 
     if (isResumed) output.note("The room that was left open goes on, with all that is in it.");
-    await narrate(output, rooms, room);
     output.note(`What others send is saved in ${inbox}. Ctrl-C ends it for everyone.`);
     const stopKeys = listenForHostKeys(shell, rooms.api, room.id);
+    await narrate(output, rooms, room);
     const hasExpired = await Promise.race([expired, shell.interrupted]);
     stopKeys?.();
 

@@ -58,8 +58,9 @@ export async function narrate(output: Output, rooms: Rooms, first: Room): Promis
     for (const drop of event.changed) showDrop(drop);
     for (const dropId of event.removed) hideDrop(dropId);
   });
-  showRoom(first);
   for (const drop of await rooms.api.feed(first.id)) showDrop(drop);
+  // The code comes last, since it needs nearly all of a terminal's usual 24 lines.
+  showRoom(shown ?? first);
 }
 
 function showInvite(output: Output, { invite }: Room): void {
@@ -68,11 +69,11 @@ function showInvite(output: Output, { invite }: Room): void {
     return;
   }
   const lines = renderUnicodeCompact(invite.link, { border: 2 }).split("\n");
-  const paint = (line: string) => (output.stderr.isTTY ? WHITE_ON_BLACK + line + RESET : line);
+  const paint = (line: string) => (output.hasTerminal ? WHITE_ON_BLACK + line + RESET : line);
   output.event("listening", { port: Number(invite.address.split(":").at(-1)) });
   output.event("link", { url: invite.link, address: invite.address });
-  output.draw(lines.map(paint).join("\n"));
   output.say(invite.link);
+  output.draw(lines.map(paint).join("\n"));
   output.note(`Scan the code, open the link, or type ${invite.address} into a browser.`, "info");
 }
 
