@@ -115,8 +115,9 @@ describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
 describe.skipIf(!canOpenWindows)("a member's window at phone size", () => {
   async function start(lab, ...command) {
     const host = lab.device("Kitchen laptop");
-    const { url } = await host.run([...command, "--out", host.inbox]).next({ event: "link" });
-    return { url, member: await AppWindow.open(lab, "Blue phone", { size: PHONE_SIZE }) };
+    const hosting = host.run([...command, "--out", host.inbox]);
+    const { url } = await hosting.next({ event: "link" });
+    return { url, hosting, member: await AppWindow.open(lab, "Blue phone", { size: PHONE_SIZE }) };
   }
 
   test("a save pauses and resumes, and a deleted file can be saved again", async ({ lab }) => {
@@ -127,8 +128,7 @@ describe.skipIf(!canOpenWindows)("a member's window at phone size", () => {
     const held = tap.holdAfter(8 * MIB);
     await member.press("Save");
     await held;
-    await member.goHome();
-    await member.press(/^From Kitchen laptop/);
+    await member.press("Details");
     await member.press("Pause");
     await member.button("Resume").waitFor();
     tap.cut();
@@ -164,6 +164,42 @@ describe.skipIf(!canOpenWindows)("a member's window at phone size", () => {
     await member.shows(/Never arrived$/);
     const guest = await (await LabBrowser.start(lab, "Chromium")).join(url);
     await guest.sees("Incomplete 1 item never arrived.");
+  });
+
+  test("an upload that the closing cuts off reads as unfinished", async ({ lab }) => {
+    const { url, member, hosting } = await start(lab, "room", "host");
+    const tap = await tapLink(lab, url);
+    await enter(member, tap.link);
+    await member.shows("Online · Host");
+    tap.cut();
+    await member.shows("Not connected");
+    expect(await member.text("Online · Host").count()).toBe(0);
+    tap.restore();
+
+    const held = tap.holdAfter(8 * MIB, "up");
+    await drop(member, await makeFile(join(lab.folder(), "film.bin"), 32 * MIB));
+    await held;
+    await member.shows("Sending");
+    const closing = hosting.kill("SIGINT");
+    await hosting.printed(/Still sending or saving/);
+    tap.cut();
+    tap.restore();
+    await closing;
+    await member.shows("Ended");
+    await member.shows("Unfinished");
+  });
+
+  test("a room that closes behind Home says so in a toast that can be read", async ({ lab }) => {
+    const { url, member, hosting } = await start(lab, "room", "host");
+    await enter(member, url);
+    await member.button("Leave").waitFor();
+    await member.press("Back");
+    await hosting.kill("SIGINT");
+    const colorOf = (text) => member.text(text).evaluate((line) => getComputedStyle(line).color);
+    await member.text("The host ended this session").hover();
+    expect(await colorOf(/^Everything you saved/)).toBe(
+      await colorOf("The host ended this session"),
+    );
   });
 
   test("a toast leaves Back free, and the page's header fits 360 px", async ({ lab }) => {

@@ -11,6 +11,7 @@ import { ErrorScreen } from "@/components/error-screen";
 import { LibraryRoot } from "@/components/library-root";
 import { PickerHost } from "@/components/pickers/pickers";
 import { QuestionHost } from "@/components/questions/question-host";
+import { RoomEndings } from "@/components/room/room-endings";
 import { DropZone } from "@/components/send/drop-zone";
 import { SendingHost } from "@/components/send/sending-host";
 import { EndingToasts } from "@/components/transfer/ending-toasts";
@@ -41,6 +42,7 @@ export default function RootLayout() {
                 <Stack screenOptions={{ headerShown: false }} />
               </Underlay>
               <EndingToasts />
+              <RoomEndings />
               <LibraryRoot />
               <DropZone />
               <PickerHost />

@@ -40,7 +40,13 @@ export function SaveDrop({ room, drop }: DropProps) {
       />
     );
   }
-  if (drop.status === "abandoned") return <Badge tone="warning" label={t`Unfinished`} />;
+  const isOver = room.status === "ended";
+  const isCutOff = isOver && drop.status === "arriving" && drop.saveStatus !== "saved";
+  if (drop.status === "abandoned" || isCutOff)
+    return <Badge tone="warning" label={t`Unfinished`} />;
+  if (isOver && !drop.mine && !["saved", "incomplete"].includes(drop.saveStatus)) {
+    return <Badge tone="warning" label={drop.savedCount > 0 ? t`Partly saved` : t`Not saved`} />;
+  }
   if (drop.status === "ready" && drop.failed.length > 0 && drop.saveStatus !== "saving") {
     return <Badge tone="warning" label={t`Incomplete`} />;
   }

@@ -10,11 +10,11 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useLoaded } from "@/hooks/use-loaded";
 import { formatMoment } from "@/i18n/dates";
-import { describeError, describeFailure, describeLoad } from "@/i18n/wording";
+import { countItems, describeError, describeFailure, describeLoad } from "@/i18n/wording";
 import { api } from "@/stores/app-store";
 import { copyText, MessageText } from "../message-text";
 import { Badge } from "../ui/badge";
-import { IconButton } from "../ui/button";
+import { Button, IconButton } from "../ui/button";
 import { Card } from "../ui/card";
 import { Icon, IconTile } from "../ui/icon";
 import { Progress } from "../ui/progress";
@@ -24,51 +24,61 @@ import { isPicture, RoomThumbnail } from "./room-thumbnail";
 
 const TILES = 4;
 const TILE_GAP = 6;
+const MESSAGE_LINES = 8;
+/** What one line of a card holds on the narrowest phone. */
+const LINE_LENGTH = 20;
 
-function dropName({ drop }: DropProps): string {
-  const title = safeText(drop.title);
-  const tops = new Set(drop.preview.map(({ path }) => path.split("/", 1)[0]));
-  const more = drop.itemCount - 1;
-  return tops.size > 1 ? t`${title} and ${more} more` : title;
+/** Names `count` items by the first few of them. */
+function nameOf(first: FeedItem[], count: number): string {
+  const [title, next] = new Set(first.map(({ path }) => safeText(path.split("/", 1)[0] ?? "")));
+  const more = count - 1;
+  if (title === undefined) return countItems(count);
+  return next === undefined ? title : t`${title} and ${more} more`;
 }
+
+const openDrop = ({ room, drop }: DropProps) => router.push(`/room/${room.id}/${drop.id}`);
 
 export function DropCard({ room, drop }: DropProps) {
   const shown = drop.preview.filter(({ index }) => !drop.unavailable.includes(index));
   const message = drop.status === "ready" ? shown.find(({ type }) => type === "text") : undefined;
   const others = shown.filter((item) => item !== message);
+  const availableCount = drop.itemCount - drop.unavailable.length;
+  const otherCount = availableCount - (message ? 1 : 0);
   const load = describeLoad(drop.itemCount, drop.totalBytes);
   return (
     <Card className="mb-2">
       <View className="min-h-11 flex-row items-center gap-1">
         <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={1}>
-            {drop.mine ? t`You` : safeText(drop.senderName)}
-          </Text>
+          {/* Never cut short: equal names differ only at their end. */}
+          <Text variant="label">{drop.mine ? t`You` : safeText(drop.senderName)}</Text>
           <Text variant="meta">{`${formatMoment(drop.createdAt)} · ${load}`}</Text>
         </View>
         <SaveDrop key={drop.id} room={room} drop={drop} />
-        <Withdraw room={room} drop={drop} name={dropName({ room, drop })} />
+        <Withdraw room={room} drop={drop} name={nameOf(shown, availableCount || drop.itemCount)} />
       </View>
-      {message && <DropMessage room={room} drop={drop} item={message} />}
-      {(!message || drop.itemCount > 1) && <Contents room={room} drop={drop} items={others} />}
+      {message && <DropMessage room={room} drop={drop} item={message} lines={MESSAGE_LINES} />}
+      {otherCount > 0 && <Contents room={room} drop={drop} items={others} count={otherCount} />}
+      {availableCount === 0 && (
+        <Contents room={room} drop={drop} items={drop.preview} count={drop.itemCount} />
+      )}
       <DropProgress room={room} drop={drop} />
     </Card>
   );
 }
 
-function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
+function Contents({ room, drop, items, count }: DropProps & { items: FeedItem[]; count: number }) {
   const [width, setWidth] = useState(0);
-  const name = dropName({ room, drop });
+  const name = nameOf(items, count);
   const [first] = items;
   const tiles = items.slice(0, TILES);
-  const more = drop.itemCount - drop.unavailable.length - tiles.length;
+  const more = count - tiles.length;
   const size = Math.floor((width - (TILES - 1) * TILE_GAP) / TILES);
   return (
     <Pressable
       role="button"
       aria-label={t`Show ${name}`}
       disabled={room.status === "ended"}
-      onPress={() => router.push(`/room/${room.id}/${drop.id}`)}
+      onPress={() => openDrop({ room, drop })}
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
       }
@@ -114,7 +124,20 @@ function Contents({ room, drop, items }: DropProps & { items: FeedItem[] }) {
   );
 }
 
-export function DropMessage({ room, drop, item }: DropProps & { item: FeedItem }) {
+function mayOverflow(text: string, lines: number): boolean {
+  const heights = text
+    .split("\n", lines + 1)
+    .map((line) => Math.ceil(line.length / LINE_LENGTH) || 1);
+  return heights.reduce((sum, height) => sum + height) > lines;
+}
+
+/** With `lines`, a longer text leads to the drop's own screen. */
+export function DropMessage({
+  room,
+  drop,
+  item,
+  lines,
+}: DropProps & { item: FeedItem; lines?: number }) {
   const { value: text, error } = useLoaded(
     `${drop.id} ${item.index} ${item.path} ${room.status === "reconnecting"}`,
     () => api().rooms.text(room.id, drop.id, item.index),
@@ -125,8 +148,17 @@ export function DropMessage({ room, drop, item }: DropProps & { item: FeedItem }
         {text === undefined ? (
           <Text tone="neutral">{error ? describeError(error).title : t`Loading`}</Text>
         ) : (
-          <MessageText text={text} lines={8} />
+          <MessageText text={text} lines={lines} />
         )}
+        {text && lines && room.status !== "ended" && mayOverflow(text, lines) ? (
+          <Button
+            small
+            variant="ghost"
+            className="-mb-3 self-start pl-0"
+            label={t`Read all`}
+            onPress={() => openDrop({ room, drop })}
+          />
+        ) : null}
       </View>
       <IconButton
         variant="ghost"
@@ -183,7 +215,10 @@ function DropState({ room, drop }: DropProps) {
   const bytes = isSaving ? drop.savedBytes : drop.arrivedBytes;
   const [done, total] = [formatSize(bytes), formatSize(drop.totalBytes)];
   const saved = isPaused ? t`Paused at ${done} of ${total}` : t`Saved ${done} of ${total}`;
-  const words = isSaving ? saved : t`The host has ${done} of ${total}`;
+  const arrived =
+    room.role === "host" ? t`Received ${done} of ${total}` : t`The host has ${done} of ${total}`;
+  const words = isSaving ? saved : arrived;
+  const { transferId } = drop;
   return (
     <View className="gap-1.5">
       <Progress
@@ -191,7 +226,19 @@ function DropState({ room, drop }: DropProps) {
         label={words}
         tone={isPaused ? "warning" : "accent"}
       />
-      <Text variant="meta">{words}</Text>
+      <View className="flex-row items-center">
+        <Text variant="meta" className="flex-1">
+          {words}
+        </Text>
+        {transferId && (
+          <Button
+            small
+            variant="link"
+            label={t`Details`}
+            onPress={() => router.push(`/transfer/${transferId}`)}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -52,11 +52,16 @@ export function Members({ room }: { room: Room }) {
 
 function MemberRow({ room, member }: { room: Room; member: Member }) {
   const [isRenaming, setRenaming] = useState(false);
-  const { online, busy, isHost, platform } = member;
+  const { busy, isHost, platform } = member;
+  // Only the host knows who is there.
+  const isKnown = room.status === "open";
+  const online = isKnown && member.online;
   const name = safeText(member.name);
   const isSelf = member.id === room.selfId;
   const presence = online ? (busy ? t`Transferring` : t`Online`) : t`Offline`;
-  const words = [isSelf ? t`You` : presence, isHost ? t`Host` : platformName(platform)].join(" · ");
+  const words = [isSelf ? t`You` : isKnown && presence, isHost ? t`Host` : platformName(platform)]
+    .filter(Boolean)
+    .join(" · ");
 
   const remove = async () => {
     const isSure = await confirm({
@@ -71,6 +76,7 @@ function MemberRow({ room, member }: { room: Room; member: Member }) {
   return (
     <>
       <Row
+        wraps
         leading={
           <IconTile
             icon={PLATFORM_ICON[platform]}

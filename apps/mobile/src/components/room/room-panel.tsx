@@ -8,21 +8,13 @@ import { Notice } from "../ui/notice";
 import { SwitchRow } from "../ui/switch-row";
 import { Members } from "./members";
 import { RoomInvite } from "./room-invite";
+import { describeEnding } from "./room-words";
 
 /** Everything about a room but its feed. */
 export function RoomPanel({ room }: { room: Room }) {
   const { id, status, role, mode, errorCode } = room;
   const { rooms } = api();
-  if (status === "ended") {
-    return role === "host" ? (
-      <Notice
-        title={t`Sharing has ended`}
-        next={t`The code no longer works. What arrived is in Files.`}
-      />
-    ) : (
-      <Notice {...describeFailure(errorCode ?? "room-closed")} />
-    );
-  }
+  if (status === "ended") return <Notice {...describeEnding(room)} />;
   const retry = (
     <Button small variant="outline" label={t`Try now`} onPress={() => rooms.reconnect(id)} />
   );

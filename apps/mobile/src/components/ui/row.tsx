@@ -8,6 +8,8 @@ import { Text } from "./text";
 
 interface Props {
   title: string;
+  /** Shows a long title whole. */
+  wraps?: boolean;
   subtitle?: ReactNode;
   /** A small tile. `leading` takes anything else. */
   icon?: LucideIcon;
@@ -40,7 +42,7 @@ export function Row(props: Props) {
         <Text
           variant="label"
           tone={danger ? "danger" : "plain"}
-          numberOfLines={1}
+          numberOfLines={props.wraps ? undefined : 1}
           ellipsizeMode="middle"
         >
           {title}

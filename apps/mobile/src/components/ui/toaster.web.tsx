@@ -17,7 +17,8 @@ export function Toaster() {
       position="top-center"
       offset={offset}
       mobileOffset={offset}
-      toastOptions={{ style }}
+      // The library gives the second line a dark grey of its own.
+      toastOptions={{ style, descriptionClassName: "text-page!" }}
     />
   );
 }
