@@ -6,6 +6,7 @@ import { Button } from "../ui/button";
 import { Group } from "../ui/card";
 import { Notice } from "../ui/notice";
 import { SwitchRow } from "../ui/switch-row";
+import { GuestDownloads } from "./guest-downloads";
 import { Members } from "./members";
 import { RoomInvite } from "./room-invite";
 import { describeEnding } from "./room-words";
@@ -36,6 +37,7 @@ export function RoomPanel({ room }: { room: Room }) {
       )}
       {role === "host" && <RoomInvite room={room} />}
       <Members room={room} />
+      {role === "host" && mode === "qr" && <GuestDownloads room={room} />}
       {role === "member" ? (
         <Group>
           <SwitchRow

@@ -86,6 +86,20 @@ test("a member on Home hears that the room closed, but not that they left it", a
   await waitFor(() => expect(toasts()).toEqual(["The host ended this session"]));
 });
 
+test("a send to a QR code shows its sender that the guest has it", async () => {
+  await openApp("/send");
+  await tap("Text", "tab");
+  await fireEvent.changeText(await screen.findByLabelText("Text or link"), "Gate 4");
+  await tap("Next");
+  await tap(/QR code/, "radio");
+  await tap("Send to a QR code");
+  await screen.findByLabelText("QR code");
+  const [{ invite }] = await scene.app.api.rooms.list();
+  await laptopRooms.join(invite.link, { autoSave: true });
+  await screen.findByText("Latest downloads");
+  await screen.findByRole("button", { name: /To Kitchen laptop.*1 item · 6 B.*Completed/ });
+});
+
 test("QR Share shows its address, a guest and their upload, and says that it expired", async () => {
   await openApp();
   await tap("Receive via QR");
