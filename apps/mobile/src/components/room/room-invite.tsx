@@ -1,7 +1,7 @@
 import type { Room } from "@dfs/core/hosting/api";
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
 import { Platform } from "react-native";
+import { create } from "zustand";
 import { useNow } from "@/hooks/use-now";
 import { useWide } from "@/hooks/use-wide";
 import { Invitation } from "../devices/invitation";
@@ -9,9 +9,12 @@ import { Button } from "../ui/button";
 import { Section } from "../ui/card";
 import { Text } from "../ui/text";
 
+/** By room. It outlives the screen, which opens anew after every send. */
+const useCodeShown = create<Record<string, boolean | undefined>>(() => ({}));
+
 export function RoomInvite({ room }: { room: Room }) {
   const isWide = useWide();
-  const [choice, setShown] = useState<boolean | null>(null);
+  const choice = useCodeShown((shown) => shown[room.id]);
   // In one column the code fills the screen, and would hide the uploads of whoever scanned it.
   const hasServed =
     room.mode === "qr" && room.members.some(({ id, online }) => online && id !== room.selfId);
@@ -25,7 +28,7 @@ export function RoomInvite({ room }: { room: Room }) {
             small
             variant="link"
             label={isShown ? t`Hide code` : t`Show code`}
-            onPress={() => setShown(!isShown)}
+            onPress={() => useCodeShown.setState({ [room.id]: !isShown })}
           />
         )
       }

@@ -86,6 +86,19 @@ test("a member on Home hears that the room closed, but not that they left it", a
   await waitFor(() => expect(toasts()).toEqual(["The host ended this session"]));
 });
 
+test("a code that the host hid stays out of the feed's way after a send", async () => {
+  await openApp();
+  await tap("Group Room");
+  await tap("Start a room");
+  await tap("Hide code");
+  await tap("Add items");
+  await tap("Text", "tab");
+  await fireEvent.changeText(await screen.findByLabelText("Text or link"), "Gate 4");
+  await tap("Send");
+  await screen.findByRole("button", { name: "Copy text" });
+  expect(screen.getByRole("button", { name: "Show code" })).toBeOnTheScreen();
+});
+
 test("a send to a QR code shows its sender that the guest has it", async () => {
   await openApp("/send");
   await tap("Text", "tab");
