@@ -167,8 +167,11 @@ describe.skipIf(!canOpenWindows)("a member's window at phone size", () => {
   });
 
   test("an upload that the closing cuts off reads as unfinished", async ({ lab }) => {
-    const { url, member, hosting } = await start(lab, "room", "host");
-    const tap = await tapLink(lab, url);
+    const host = await AppWindow.open(lab, "Kitchen laptop");
+    const member = await AppWindow.open(lab, "Blue phone", { size: PHONE_SIZE });
+    await host.press("Group Room");
+    await host.press("Start a room");
+    const tap = await tapLink(lab, await scan(host));
     await enter(member, tap.link);
     await member.shows("Online · Host");
     tap.cut();
@@ -180,11 +183,12 @@ describe.skipIf(!canOpenWindows)("a member's window at phone size", () => {
     await drop(member, await makeFile(join(lab.folder(), "film.bin"), 32 * MIB));
     await held;
     await member.shows("Sending");
-    const closing = hosting.kill("SIGINT");
-    await hosting.printed(/Still sending or saving/);
+    await host.shows("Transferring · Computer");
+    await host.press("Close room");
+    await host.page.getByRole("alertdialog").getByRole("button", { name: "Close room" }).click();
+    await host.heading("Home").waitFor();
     tap.cut();
     tap.restore();
-    await closing;
     await member.shows("Ended");
     await member.shows("Unfinished");
   });
