@@ -48,7 +48,9 @@ export const compressor = {
   },
 
   async createVideoThumbnail(uri: string) {
-    const frame = writeOutput(`frame of ${decode(uri)}`);
+    // Android reads it with Java's URLDecoder.
+    const source = handset.os === "android" ? uri.replaceAll("+", "%20") : uri;
+    const frame = writeOutput(`frame of ${decode(source)}`);
     return { path: handset.os === "ios" ? locate(frame).path : frame };
   },
 

@@ -6,7 +6,7 @@ import { SYSTEMS, scratchFolder, startPhone } from "../../../rig/testing/phone";
 // The stand-in codecs encode nothing. These tests show what reaches them and what is left on disk.
 async function prepare(content, os = "android") {
   const phone = await startPhone({ os });
-  const [from, to] = [join(scratchFolder(), "my input"), join(scratchFolder(), "output")];
+  const [from, to] = [join(scratchFolder(), "my input+1"), join(scratchFolder(), "output")];
   writeFileSync(from, content);
   const leftovers = () =>
     readdirSync(join(phone.resolvePath("app://cache"), ".."), {
@@ -52,7 +52,8 @@ it.each([
 
 it.each(SYSTEMS)("makes a video's thumbnail and leaves no files, on %s", async (os) => {
   const { thumbnail, calls, from, leftovers } = await prepare("video", os);
-  expect(new TextDecoder().decode(await thumbnail(from, "video"))).toBe("JPEG of frame of video");
+  const picked = `file://${encodeURI(from)}`;
+  expect(new TextDecoder().decode(await thumbnail(picked, "video"))).toBe("JPEG of frame of video");
   expect(calls("loadImage")).toEqual([[{ maxWidth: 320, maxHeight: 320 }]]);
   writeFileSync(from, "damaged");
   expect(await thumbnail(from, "photo")).toBeNull();

@@ -60,7 +60,9 @@ export const mediaTools: MediaTools = {
 export async function thumbnail(uri: string, kind: "photo" | "video"): Promise<Uint8Array | null> {
   const made: string[] = [];
   try {
-    if (kind === "video") made.push((await createVideoThumbnail(resolveUri(uri))).path);
+    // Android's half decodes a file's uri as a form's field, where + means a space.
+    const video = resolveUri(uri).replace(/^file:.*/, (file) => file.replaceAll("+", "%2B"));
+    if (kind === "video") made.push((await createVideoThumbnail(video)).path);
     const jpeg = await encodeJpeg(made[0] ?? uri, THUMBNAIL);
     made.push(jpeg);
     const reader = await openReader(jpeg);
