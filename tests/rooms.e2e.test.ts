@@ -45,7 +45,7 @@ test.for(Object.keys(PROGRAMS))(
       inRoom(laptop.device, "join", "-", laptop.path),
       inRoom(phone.device, "join", link, phone.path),
     ];
-    members[0].answer(`\ufeff${link}\r`);
+    members[0].answer(`\ufeff${link.slice(0, 72)}\r\n${link.slice(72)}\r`);
 
     for (const run of [hosting, ...members]) {
       await run.next(SAVED);

@@ -54,6 +54,10 @@ export function isRoomLink(text: string): boolean {
   }
 }
 
+export function endsMidLink(text: string): boolean {
+  return /#[\w-]{1,63}$/.test(text.replace(/\s+/g, ""));
+}
+
 function parsePlace(place: string): Address {
   try {
     const { host, port } = parseAddress(

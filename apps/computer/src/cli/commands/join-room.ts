@@ -1,9 +1,10 @@
 import { Failure } from "@dfs/core/failure";
 import type { RoomDrop } from "@dfs/core/hosting/api";
-import { parseRoomLink } from "@dfs/core/hosting/link";
+import { endsMidLink, parseRoomLink } from "@dfs/core/hosting/link";
 import { formatCount } from "@dfs/view/format";
 import { describeDrop } from "../describe";
 import { EXIT, type ExitCode } from "../exit";
+import type { Input } from "../input";
 import { toPicks } from "../picks";
 import { reportError } from "../report-error";
 import { narrate } from "../rooms/narrate";
@@ -19,8 +20,7 @@ export async function joinRoom(
   options: DropOptions,
 ): Promise<ExitCode> {
   const { output, input } = shell;
-  const asking = given === "-" ? input.readLine(input.isTerminal ? "Link:" : "") : given;
-  const link = (await unlessInterrupted(shell, Promise.resolve(asking))) ?? "";
+  const link = given === "-" ? await unlessInterrupted(shell, readLink(input)) : given;
   parseRoomLink(link);
   const picks = await toPicks(paths, options.text);
 
@@ -65,6 +65,17 @@ export async function joinRoom(
     if (error instanceof Interrupted) output.note("Stopped. Run the same command again to go on.");
     throw error;
   });
+}
+
+/** A mail may have wrapped it. The lines after it are left to answer questions. */
+async function readLink(input: Input): Promise<string> {
+  let text = (await input.readLine(input.isTerminal ? "Link:" : "")) ?? "";
+  while (!input.isTerminal && endsMidLink(text)) {
+    const rest = await input.readLine("");
+    if (!rest?.trim()) break;
+    text += rest;
+  }
+  return text;
 }
 
 function isCutShort({ status, failed, mine, fetched, saveStatus }: RoomDrop): boolean {
