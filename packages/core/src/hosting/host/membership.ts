@@ -118,7 +118,7 @@ export class Membership {
     const session = new Session(channel, mode);
     sessions.set(peer.id, session);
     channel.allowLargeRecords();
-    main.send(Welcome, { roomId, mode, offersDownloadChannel: mode === "room" });
+    main.send(Welcome, { roomId, mode, offersDownloadChannel: true });
     events.onChannel(session, channel);
     events.onSession(session);
     main.onClose(() => {

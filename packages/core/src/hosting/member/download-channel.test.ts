@@ -8,8 +8,8 @@ import { Join } from "../messages";
 
 const FILM = bytesOf(6 * MIB);
 
-async function roomWithFilm(mode = "room") {
-  const scene = await openRoom(mode);
+async function roomWithFilm() {
+  const scene = await openRoom();
   const { world, clock, network, host, roomId } = scene;
   const blue = await world.member("Blue phone", host.link);
   network.bytesPerMs = 2000;
@@ -103,11 +103,4 @@ test("the session key alone opens no connection for downloads", async () => {
   await clock.until(() => !main.isOpen, 100);
   expect(main.failure.code).toBe("connection-lost");
   expect(host.room.members).toHaveLength(2);
-});
-
-test("a guest in QR mode keeps to one connection", async () => {
-  const { socketsOfBlue, startSaving, expectSaved } = await roomWithFilm("qr");
-  await startSaving();
-  await expectSaved();
-  expect(socketsOfBlue()).toHaveLength(1);
 });
