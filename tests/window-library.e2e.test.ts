@@ -2,6 +2,7 @@ import { copyFileSync, existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { expect } from "vitest";
+import { COLORS } from "../packages/view/src/tokens.ts";
 import { makeTree } from "./support/files.ts";
 import { test } from "./support/test.ts";
 import { AppWindow, canOpenWindows, PHONE_SIZE } from "./support/window.ts";
@@ -183,4 +184,22 @@ test.skipIf(!canOpenWindows)("Settings and Pro outlast a reload", async ({ lab }
   await window.tab("Settings");
   expect(await strip.isChecked()).toBe(true);
   expect(window.errors).toEqual([]);
+});
+
+test.skipIf(!canOpenWindows)("icons follow the theme while the screen redraws", async ({ lab }) => {
+  const window = await AppWindow.open(lab, "Blue phone");
+  const { page } = window;
+  await page.evaluate(() => {
+    const tabs = document.querySelectorAll("[role=tab]");
+    let turn = 0;
+    setInterval(() => tabs[turn++ % 2].click());
+  });
+  const icon = page.getByRole("tab", { name: "Settings" }).locator("svg");
+  for (let turn = 0; turn < 20; turn++) {
+    const colorScheme = turn % 2 ? "light" : "dark";
+    await page.emulateMedia({ colorScheme });
+    await expect
+      .poll(() => icon.getAttribute("stroke"), { timeout: 20_000 })
+      .toBe(COLORS[colorScheme].secondary);
+  }
 });
