@@ -246,3 +246,23 @@ test("of a room's transfers, only a member's saves offer Pause", async () => {
   expect(pausable(blue)).toEqual({ in: true, out: false });
   expect(pausable(host)).toEqual({ in: false, out: false });
 });
+
+/** A member who has saved nothing yet of a folder, and has an older one of that name. */
+async function unsaved() {
+  const scene = await openRoom();
+  const { world, host } = scene;
+  const blue = await world.member("Blue phone", host.link);
+  blue.device.disk.put("/inbox/trip/older.txt", "older");
+  for (const path of TRIP) host.device.disk.put(`/${path}`, path);
+  const id = await host.drop("/trip");
+  await blue.sees(id);
+  const arrived = () => Object.keys(hashesIn(blue.device, "/inbox/trip (1)")).sort();
+  return { ...scene, blue, id, arrived };
+}
+
+test("items of one folder that are saved at the same time land in one folder", async () => {
+  const { clock, blue, roomId, id, arrived } = await unsaved();
+  await clock.run(Promise.all([2, 0, 1].map((index) => blue.api.save(roomId, id, [index]))));
+  await blue.sees(id, { saveStatus: "saved" });
+  expect(arrived()).toEqual(["a.txt", "b.txt", "film.mp4"]);
+});

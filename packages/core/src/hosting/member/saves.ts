@@ -1,9 +1,9 @@
 import { eq } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { EngineContext } from "../../engine-context";
 import { Failure, toFailure } from "../../failure";
 import { inTransaction } from "../../storage/database";
 import { rootNamesOf } from "../../storage/transfer-items";
-import { InboxSink } from "../../transfer/inbox-sink";
 import { isOver } from "../../transfer/ledger";
 import type { TransferRecord, TransferRow } from "../../transfer/transfer-record";
 import { itemId, itemIndex, newId } from "../../util/ids";
@@ -13,6 +13,7 @@ import { toRuns } from "../runs";
 import { roomSaves } from "../schema";
 import type { MemberTransfers } from "./member-transfers";
 import { Save } from "./save";
+import { SaveSink, topFolderOf, topFoldersOf } from "./save-sink";
 
 /** What a member has saved of a room, and is saving. No item is fetched twice. */
 export class Saves {
@@ -20,6 +21,7 @@ export class Saves {
   private readonly byTransfer = new Map<string, Save>();
   /** Decisions about one drop are made one at a time, so that two taps start one save. */
   private readonly turns = new Map<string, Promise<void>>();
+  private readonly makingFolders = pLimit(1);
 
   constructor(
     private readonly context: EngineContext,
@@ -153,18 +155,20 @@ export class Saves {
       record.save();
       inTransaction(database, () => {
         database.insert(roomSaves).values(row).run();
-        const roots = rootNamesOf(database, record.id);
-        for (const [name, savedAs] of this.foldersOf(drop.id, items, record))
-          roots.set(name, savedAs);
+        this.shareFolders(drop.id, record, topFoldersOf(record.items), items);
       });
     });
     this.run(this.adopt(Save.fresh(database, row, record.row)), record);
   }
 
-  /** What earlier saves called the top folders, so that items of one folder land in one folder. */
-  private foldersOf(dropId: string, items: FeedItem[], record: TransferRecord) {
+  /** Takes over what other saves called these top folders, so that a folder's items stay together. */
+  private shareFolders(
+    dropId: string,
+    record: TransferRecord,
+    names: Set<string>,
+    items: FeedItem[] = [],
+  ): void {
     const { database } = this.context.platform;
-    const names = new Set(record.items.flatMap(({ path }) => topFolderOf(path) ?? []));
     const folders = new Map<string, string>();
     for (const save of this.of(dropId)) {
       if (save.transfer?.inbox !== record.row.inbox || names.size === 0) continue;
@@ -178,7 +182,8 @@ export class Saves {
         if (savedAs) folders.set(name, savedAs);
       }
     }
-    return folders;
+    const roots = rootNamesOf(database, record.id);
+    for (const [name, savedAs] of folders) if (!roots.get(name)) roots.set(name, savedAs);
   }
 
   /** False if it is over for good. */
@@ -192,6 +197,7 @@ export class Saves {
 
   private run(save: Save, record: TransferRecord): void {
     const { context, transfers } = this;
+    const { database } = context.platform;
     const { dropId } = save.row;
     save.record = record;
     save.transfer = record.row;
@@ -205,7 +211,12 @@ export class Saves {
           dropId,
           indexes: save.indexes,
           items: record.items,
-          sink: new InboxSink(context, record),
+          sink: new SaveSink(context, record, (names, deliver) =>
+            this.makingFolders(() => {
+              inTransaction(database, () => this.shareFolders(dropId, record, names));
+              return deliver();
+            }),
+          ),
           onItem(item) {
             save.itemChanged(item);
             transfers.itemChanged(record, dropId, item);
@@ -218,10 +229,6 @@ export class Saves {
       },
     });
   }
-}
-
-function topFolderOf(path: string): string | undefined {
-  return path.includes("/") ? path.split("/", 1)[0] : undefined;
 }
 
 function availableOf(drop: Drop, indexes: number[]): Set<number> {
