@@ -266,3 +266,22 @@ test("items of one folder that are saved at the same time land in one folder", a
   await blue.sees(id, { saveStatus: "saved" });
   expect(arrived()).toEqual(["a.txt", "b.txt", "film.mp4"]);
 });
+
+test.each(["Resume", "Save"])("%s is not lost at any moment after Pause", async (button) => {
+  const { clock, host, blue, roomId, id, files } = await midSave();
+  const { transfers } = blue.device.api;
+  const [{ id: transferId }] = blue.device.transfers;
+  for (let steps = 0; steps < 40; steps++) {
+    host.device.station.isUp = false;
+    host.device.station.changed.emit();
+    await clock.until(() => blue.room.status === "reconnecting");
+    await transfers.pause(transferId);
+    for (let step = 0; step < steps; step++) await Promise.resolve();
+    await (button === "Save" ? blue.api.save(roomId, id) : transfers.resume(transferId));
+    await clock.advance(500);
+    expect(blue.drops.get(id).saveStatus, `after ${steps} steps`).toBe("saving");
+  }
+  host.device.station.isUp = true;
+  await blue.sees(id, { saveStatus: "saved" });
+  expect(files()).toEqual(TRIP);
+});

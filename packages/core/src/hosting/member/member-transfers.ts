@@ -89,22 +89,22 @@ export class MemberTransfers {
       reason ??= failure;
       job?.cancel();
     };
-    const perform = async (): Promise<void> => {
+    const attempt = async () => {
       job = await work.start();
       if (reason) job.cancel();
       else if (isPausing) job.interrupt();
-      try {
-        await job.finished;
-      } catch (error) {
-        if (reason || !isPausing || record.row.status === "paused") throw error;
-        // It was resumed before its files were closed.
-        isPausing = false;
-        return perform();
-      }
+      await job.finished;
+    };
+    const perform = async (): Promise<void> => {
+      const failure = await attempt().catch(toFailure);
+      // Nothing may be awaited between this look and the end, or a Resume in between is lost.
+      const isResumed = isPausing && !reason && record.row.status !== "paused";
+      if (!failure) return this.end(record, work, undefined);
+      if (!isResumed) return this.end(record, work, reason ?? failure);
+      isPausing = false;
+      return perform();
     };
     const ended = perform()
-      .catch((error) => reason ?? toFailure(error))
-      .then((failure) => this.end(record, work, failure ?? undefined))
       .catch(ignore)
       .then(() => this.onChange(dropId));
     record.controls = { cancel: () => abort(new Failure("cancelled")) };
@@ -139,6 +139,10 @@ export class MemberTransfers {
 
   abort(failure: Failure): void {
     for (const running of this.running.values()) running.abort(failure);
+  }
+
+  async released(record: TransferRecord): Promise<void> {
+    await this.running.get(record)?.ended;
   }
 
   /** Resolves once none runs. */

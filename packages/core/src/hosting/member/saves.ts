@@ -64,7 +64,7 @@ export class Saves {
   resumeWhere(dropId: string, isDue: (row: TransferRow) => boolean): Promise<void> {
     return this.inTurn(dropId, async () => {
       for (const save of this.of(dropId)) {
-        if (!save.record && save.transfer && isDue(save.transfer)) await this.resume(save);
+        if (save.transfer && isDue(save.transfer)) await this.resume(save);
       }
     });
   }
@@ -188,6 +188,8 @@ export class Saves {
 
   /** False if it is over for good. */
   private async resume(save: Save): Promise<boolean> {
+    // One that was just paused may still be closing its files.
+    if (save.record?.row.status === "paused") await this.transfers.released(save.record);
     if (save.record) return true;
     save.transfer = this.context.ledger.get(save.row.transferId);
     if (!save.transfer || isOver(save.transfer)) return false;
