@@ -76,3 +76,10 @@ test("another file under a dropped one's name is never read into the room", asyn
   await late.sees(id, { saveStatus: "failed" });
   expect(reads).toEqual([]);
 });
+
+test("a file made private after Clear History is hidden too", async () => {
+  const { red, makePrivate, expectHidden } = await withPhotos();
+  await red.device.api.transfers.clearHistory();
+  await makePrivate(red);
+  await expectHidden(red);
+});

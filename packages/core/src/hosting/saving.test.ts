@@ -285,3 +285,13 @@ test.each(["Resume", "Save"])("%s is not lost at any moment after Pause", async 
   await blue.sees(id, { saveStatus: "saved" });
   expect(files()).toEqual(TRIP);
 });
+
+test("the rest of a folder joins its first item straight after Clear History", async () => {
+  const { clock, blue, roomId, id, arrived } = await unsaved();
+  await clock.run(blue.api.save(roomId, id, [0]));
+  await blue.sees(id, { saveStatus: "partial" });
+  await blue.device.api.transfers.clearHistory();
+  await clock.run(blue.api.saveAll(roomId));
+  await blue.sees(id, { saveStatus: "saved" });
+  expect(arrived()).toEqual(["a.txt", "b.txt", "film.mp4"]);
+});

@@ -62,6 +62,7 @@ export class JoinedRoom implements OpenRoom {
         for (const dropId of this.drops.keys()) this.news.add(dropId);
       }),
       context.events.subscribe((event) => {
+        if (event.type === "history-cleared") this.saves.historyCleared();
         const dropId = event.type === "transfer" && this.saves.transferChanged(event.transfer.id);
         if (dropId && this.drops.has(dropId)) this.news.add(dropId);
       }),

@@ -94,6 +94,10 @@ export class Saves {
     return save.row.dropId;
   }
 
+  historyCleared(): void {
+    for (const [id, save] of this.byTransfer) save.transfer = this.context.ledger.get(id);
+  }
+
   /** Resolves once no decision is under way. */
   async idle(): Promise<void> {
     await Promise.all(this.turns.values());
