@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { openRoom } from "../testing/room-scene";
 import { bytesOf, hashesIn, MIB, sha256 } from "../testing/scene";
+import { USUAL_ROOM_PORT } from "./limits";
 
 const SIZE = 40 * MIB;
 const FILM = bytesOf(SIZE);
@@ -140,3 +141,21 @@ test("a room left open for a day does not come back", async () => {
   await host.boot();
   expect(await host.api.list()).toEqual([]);
 });
+
+test.each([undefined, USUAL_ROOM_PORT])(
+  "a QR session opened while a crashed room waits turns none of its members out (port: %s)",
+  async (port) => {
+    const scene = await halfway();
+    const { clock, host, reader } = scene;
+    const { link } = host;
+    host.device.kill();
+    await host.bootCommand();
+    const session = await clock.run(host.api.host("qr", { port }));
+    await clock.advance(30_000);
+    expect(reader.room.status).toBe("reconnecting");
+    if (port) await clock.run(host.api.close(session.id));
+    expect((await clock.run(host.api.host("room"))).invite.link).toBe(link);
+    await clock.run(host.api.close(session.id));
+    await expectResumed(scene);
+  },
+);

@@ -44,15 +44,21 @@ export class Party {
 
   /** With `isVisible`, it also announces itself and browses. */
   async boot(isVisible = false): Promise<this> {
+    const rooms = await this.bootCommand(isVisible);
+    await this.world.clock.run(rooms.start());
+    for (const room of await this.api.list()) await this.enter(room);
+    return this;
+  }
+
+  /** Starts as a command does, which brings back no room unasked. */
+  async bootCommand(isVisible = false): Promise<Rooms> {
     await this.device.boot(isVisible ? undefined : null);
     const { context } = this.device.engine;
     const { life } = this.device;
     this.running = createRooms(context, TEST_PAGE);
     this.running.subscribe((event) => life?.isAlive && this.follow(event));
     this.drops.clear();
-    await this.world.clock.run(this.running.start());
-    for (const room of await this.api.list()) await this.enter(room);
-    return this;
+    return this.running;
   }
 
   async halt(): Promise<void> {

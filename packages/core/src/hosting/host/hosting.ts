@@ -123,13 +123,13 @@ export class Hosting {
     const room: HostedRoom = new HostedRoom(context, store, {
       emit,
       address: () => this.addresses[0],
-      listenAfresh: () => listen(portsAfter(store.row.port)),
+      listenAfresh: () => listen(this.portsFor(store.row, false)),
       onEnded: (isAwaited) => this.retire(door, isAwaited),
     });
     try {
       await room.restore();
       this.rooms.set(door, room);
-      await listen(port === undefined ? portsAfter(store.row.port) : [port]);
+      await listen(port === undefined ? this.portsFor(store.row, isNew) : [port]);
     } catch (error) {
       await (isNew ? room.close() : room.stop()).catch(ignore);
       throw error;
@@ -137,11 +137,27 @@ export class Hosting {
     return room;
   }
 
+  /** The same port as before keeps links and browsers' downloads alive. The next is easy to type. */
+  private portsFor({ port }: HostedRow, isNew: boolean): number[] {
+    const kept = this.unclosedRooms().map((row) => row.port);
+    const isSpare = (other: number) => !kept.includes(other) || (other === port && !isNew);
+    return [...[port, USUAL_ROOM_PORT + 1].filter(isSpare), 0];
+  }
+
+  /** Also those whose process was killed: their members still call, and wait for them. */
+  private unclosedRooms(): HostedRow[] {
+    const { database, clock } = this.context.platform;
+    const rows = database.select().from(hostedRooms).where(eq(hostedRooms.mode, "room")).all();
+    return rows.filter((row) => !hasLapsed(row, clock.now()));
+  }
+
   private async greet(door: Door, channel: Channel): Promise<void> {
     try {
       const join = await readJoin(channel, this.context.platform.clock);
       const room = this.rooms.get(door);
       if (!room) throw new Failure(this.lingering.has(door) ? "room-closed" : "connection-lost");
+      const isElsewhere = ({ id }: HostedRow) => id === join.roomId && id !== room.id;
+      if (this.unclosedRooms().some(isElsewhere)) throw new Failure("unreachable");
       room.greet(channel, join);
     } catch (error) {
       channel.close(toFailure(error));
@@ -164,9 +180,4 @@ export class Hosting {
       await door.close();
     }
   }
-}
-
-/** The same port as before keeps links and browsers' downloads alive. The next is easy to type. */
-function portsAfter(earlier: number): number[] {
-  return [earlier, USUAL_ROOM_PORT + 1, 0];
 }
