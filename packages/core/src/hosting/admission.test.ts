@@ -215,3 +215,28 @@ test("a capture of a session holds no content, name or key", async () => {
     expect(capture.includes(secret)).toBe(false);
   }
 });
+
+test("tabs that were closed give their places to newcomers, the longest gone first", async () => {
+  const { world, clock, host } = await openRoom();
+  const app = await world.member("Blue phone", host.link);
+  await app.halt();
+  const visitor = new Visitor(world, host.link);
+  const visit = async (options) => {
+    const page = visitor.openPage(options);
+    await clock.until(() => ["open", "ended"].includes(page.state().status));
+    const state = page.state();
+    await clock.run(page.stop());
+    await clock.advance(10);
+    return state;
+  };
+  const regular = { privateKey: world.crypto.randomBytes(32) };
+  const { ticket } = await visit(regular);
+  for (let scan = 0; scan < ROOM_LIMITS.members + 20; scan++) {
+    expect(await visit()).toMatchObject({ status: "open" });
+    if (scan === 100) await visit({ ...regular, ticket });
+  }
+  expect(await visit({ ...regular, ticket })).toMatchObject({ status: "open" });
+  await app.boot();
+  await clock.until(() => app.room.status === "open");
+  expect(app.room.members).toHaveLength(ROOM_LIMITS.members + 1);
+});

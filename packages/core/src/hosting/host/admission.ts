@@ -31,7 +31,7 @@ export function mayEnter(room: HostedRow, roster: Roster, id: string, join: Join
   if (join.roomId !== null && !hasKey) throw new Failure("bad-key");
   if (known) return false;
   if (room.locked) throw new Failure("room-locked");
-  if (roster.list().length >= ROOM_LIMITS.members) throw new Failure("room-full");
+  if (roster.isFull) throw new Failure("room-full");
   return join.roomId !== null;
 }
 

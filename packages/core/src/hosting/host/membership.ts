@@ -111,8 +111,10 @@ export class Membership {
       events.onName(peer.id, this.roster.enter({ ...peer, name }).name);
       events.onChange();
     };
-    enter(peer.name);
+    const { displaced } = this.roster;
+    if (displaced && !this.roster.get(peer.id)) this.forget(displaced);
     sessions.get(peer.id)?.channel.close(new Failure("replaced"));
+    enter(peer.name);
 
     const { id: roomId, mode } = this.store.row;
     const session = new Session(channel, mode);
@@ -123,14 +125,19 @@ export class Membership {
     events.onSession(session);
     main.onClose(() => {
       if (sessions.get(peer.id) === session) sessions.delete(peer.id);
+      this.roster.wentOffline(peer.id);
       events.onChange();
     });
     main.on(Rename, ({ name }) => enter(name));
     main.on(Leave, () => {
-      this.roster.forget(peer.id);
       channel.close();
-      events.onGone(peer.id, "cancelled");
+      this.forget(peer.id);
     });
+  }
+
+  private forget(memberId: string): void {
+    this.roster.forget(memberId);
+    this.events.onGone(memberId, "cancelled");
   }
 }
 
