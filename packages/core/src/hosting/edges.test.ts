@@ -236,3 +236,34 @@ test("a QR guest's drop numbers have no gaps for other guests, and last through 
   ids.push(await host.drop({ text: "fourth" }));
   expect(await numbers()).toEqual([2, 3, 4]);
 });
+
+test("an item that Retry brings follows by itself for a member who was away", async () => {
+  const { host, blue, red, id } = await withFailedItem();
+  await red.halt();
+  blue.device.disk.put("/c.txt", "late");
+  await blue.device.api.transfers.retry((await blue.device.ended()).id);
+  await host.sees(id, { saveStatus: "saved" });
+  await red.boot();
+  await red.sees(id, { saveStatus: "saved", savedCount: 3 });
+  expect(Object.keys(hashesIn(red.device))).toEqual(["a.mp4", "b.mp4", "c.txt"]);
+});
+
+test("an item that Retry brings follows by itself for a member who is still saving", async () => {
+  const { world, clock, host } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  const red = await world.member("Red phone", host.link, SAVES);
+  const { disk } = blue.device;
+  disk.operationMs = 100;
+  red.device.disk.operationMs = 1000;
+  disk.put("/a.txt", "late");
+  disk.put("/b.mp4", bytesOf(24 * MIB));
+  const id = await blue.drop("/a.txt", "/b.mp4");
+  disk.delete("/a.txt");
+  await clock.until(() => red.device.transfers[0]?.failedCount === 1);
+  disk.put("/a.txt", "late");
+  await blue.device.api.transfers.retry((await blue.device.ended()).id);
+  await host.sees(id, { saveStatus: "saved" });
+  expect(red.drops.get(id).saveStatus).toBe("saving");
+  await red.sees(id, { saveStatus: "saved", savedCount: 2 });
+  expect(Object.keys(hashesIn(red.device)).sort()).toEqual(["a.txt", "b.mp4"]);
+});

@@ -201,8 +201,9 @@ export class JoinedRoom implements OpenRoom {
       // A post brings a new list; mere progress keeps the old one.
       if (drop.unavailable === before) continue;
       // Its sender is trying again with items that had failed.
-      if (before && drop.unavailable.length < before.length) {
-        this.saves.resumeWhere(drop.id, (row) => row.errorCode === "items-failed").catch(ignore);
+      const unavailable = new Set(drop.unavailable);
+      if (before?.some((index) => !unavailable.has(index))) {
+        for (const save of this.saves.of(drop.id)) save.mayHeal = true;
       }
       this.pursue(drop.id);
       this.autoSave(drop);
@@ -213,13 +214,9 @@ export class JoinedRoom implements OpenRoom {
     if (this.store.row.autoSave && !this.isMine(drop)) this.saves.saveNew(drop).catch(ignore);
   }
 
-  /** Goes on with a save that waited for a sender, once that sender is back. */
   private pursue(dropId: string): void {
-    const isBack = () => !this.hasEnded && this.drops.get(dropId)?.status !== "abandoned";
-    const isDue = (row?: TransferRow) => row?.status === "failed" && row.errorCode === "abandoned";
-    if (this.saves.of(dropId).some((save) => !save.record && isDue(save.transfer))) {
-      this.saves.resumeWhere(dropId, (row) => isDue(row) && isBack()).catch(ignore);
-    }
+    const current = () => (this.hasEnded ? undefined : this.drops.get(dropId));
+    this.saves.heal(dropId, current).catch(ignore);
   }
 
   private resumeWhere(isDue: (row: TransferRow) => boolean): void {

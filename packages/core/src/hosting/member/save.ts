@@ -25,6 +25,8 @@ export class Save {
   readonly indexes: number[];
   /** Set while it runs. */
   record: TransferRecord | undefined;
+  /** Whether the host may have got, since it last ran, an item that it could not give then. */
+  mayHeal = true;
   private known: Holdings | undefined;
 
   constructor(
@@ -40,6 +42,7 @@ export class Save {
   static fresh(...parts: ConstructorParameters<typeof Save>): Save {
     const save = new Save(...parts);
     save.known = { delivered: new Set(), kept: new Set(), keptBytes: 0 };
+    save.mayHeal = false;
     return save;
   }
 

@@ -69,6 +69,22 @@ export class Saves {
     });
   }
 
+  /** Goes on with the saves of a drop that failed for want of items which have come since. */
+  async heal(dropId: string, current: () => Drop | undefined): Promise<void> {
+    const isDue = (save: Save) => {
+      const code = !save.record && save.transfer?.status === "failed" && save.transfer.errorCode;
+      const drop = current();
+      if (!drop || (code !== "abandoned" && code !== "items-failed")) return false;
+      if (code === "abandoned" && drop.status !== "abandoned") return true;
+      save.mayHeal &&= [...availableOf(drop, save.indexes)].some((at) => !save.delivered.has(at));
+      return save.mayHeal;
+    };
+    if (!this.of(dropId).some(isDue)) return;
+    await this.inTurn(dropId, async () => {
+      for (const save of this.of(dropId)) if (isDue(save)) await this.resume(save);
+    });
+  }
+
   dropIds(): string[] {
     return [...this.byDrop.keys()];
   }
@@ -195,6 +211,7 @@ export class Saves {
     // One that was just paused may still be closing its files.
     if (save.record?.row.status === "paused") await this.transfers.released(save.record);
     if (save.record) return true;
+    save.mayHeal = false;
     save.transfer = this.context.ledger.get(save.row.transferId);
     if (!save.transfer || isOver(save.transfer)) return false;
     this.run(save, await this.transfers.reopen(save.transfer));
