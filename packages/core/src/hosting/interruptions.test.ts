@@ -159,3 +159,15 @@ test.each([undefined, USUAL_ROOM_PORT])(
     await expectResumed(scene);
   },
 );
+
+test("a member who scanned the host's new address still knows it after a crash", async () => {
+  const { world, clock, host } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  world.network.readdress(host.device.station);
+  await clock.until(() => host.link.includes(host.device.station.host));
+  await blue.join(host.link);
+  blue.device.kill();
+  await blue.boot();
+  await clock.advance(10_000);
+  expect(blue.room.status).toBe("open");
+});

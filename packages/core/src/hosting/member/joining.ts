@@ -89,7 +89,7 @@ export class Joining {
         : row.isMember && row.host === address.host && row.port === address.port;
     const present = [...this.rooms.values()].find((room) => isSameRoom(room.store.row));
     if (present && !present.hasEnded && (ticket || present.view().status === "open")) {
-      Object.assign(present.store.row, address);
+      present.store.save(address);
       await present.reconnect();
       return present;
     }
