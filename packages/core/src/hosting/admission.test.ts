@@ -240,3 +240,20 @@ test("tabs that were closed give their places to newcomers, the longest gone fir
   await clock.until(() => app.room.status === "open");
   expect(app.room.members).toHaveLength(ROOM_LIMITS.members + 1);
 });
+
+test.each(["left", "was removed"])(
+  "a member who %s and comes back under a new key does not fetch their own drops",
+  async (how) => {
+    const { world, clock, host, roomId } = await openRoom();
+    const blue = await world.member("Blue phone", host.link);
+    const id = await blue.drop({ text: "hello" });
+    await host.sees(id, { status: "ready" });
+    if (how === "left") await clock.run(blue.api.close(roomId));
+    else await host.api.removeMember(roomId, blue.room.selfId);
+    await clock.advance(1000);
+    await blue.join(host.room.invite.address, { autoSave: true });
+    await clock.run(blue.api.saveAll(roomId));
+    await clock.advance(1000);
+    expect(hashesIn(blue.device)).toEqual({});
+  },
+);

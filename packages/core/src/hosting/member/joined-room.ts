@@ -170,8 +170,9 @@ export class JoinedRoom implements OpenRoom {
     return drop;
   }
 
+  /** Also what this device dropped under an earlier key. */
   private isMine(drop: Drop): boolean {
-    return drop.senderId === this.client.state().selfId;
+    return drop.senderId === this.client.state().selfId || !!this.sent.rowOf(drop.id);
   }
 
   private shown(dropId: string, items: FeedItem[]): FeedItem[] {
