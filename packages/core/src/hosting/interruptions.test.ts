@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { openRoom } from "../testing/room-scene";
 import { bytesOf, hashesIn, MIB, sha256 } from "../testing/scene";
+import { ignore } from "../util/ignore";
 import { USUAL_ROOM_PORT } from "./limits";
 
 const SIZE = 40 * MIB;
@@ -171,3 +172,24 @@ test("a member who scanned the host's new address still knows it after a crash",
   await clock.advance(10_000);
   expect(blue.room.status).toBe("open");
 });
+
+test.each(["sender", "reader"])(
+  "a %s killed while storing a long list leaves nothing waiting in History",
+  async (who) => {
+    const { world, clock, host } = await openRoom();
+    const sender = await world.member("Blue phone", host.link);
+    const reader = await world.member("Red phone", host.link, { autoSave: true });
+    const party = who === "sender" ? sender : reader;
+    for (let at = 0; at < 1001; at++) sender.device.disk.put(`/trip/${at}.txt`, "x");
+    sender.startDrop("/trip").catch(ignore);
+    await clock.until(() => party.device.transfers.length > 0);
+    party.device.kill();
+    await party.boot();
+    await reader.sees(await sender.drop("/trip"), { saveStatus: "saved" });
+    await clock.advance(1000);
+    expect(party.device.transfers).toMatchObject([
+      { status: "completed", itemCount: 1001 },
+      { status: "cancelled" },
+    ]);
+  },
+);

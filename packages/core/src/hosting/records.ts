@@ -64,6 +64,12 @@ export async function giveUpAll(context: EngineContext, scope: string, reason: F
   for (const row of rowsIn(context, scope)) await giveUp(context, row, reason);
 }
 
+/** Ends what a crash cut short before its list was stored, which nothing can take up again. */
+export async function giveUpUnlisted(context: EngineContext, scope: string): Promise<void> {
+  const unlisted = rowsIn(context, scope).filter(({ itemCount }) => itemCount === 0);
+  await Promise.all(unlisted.map((row) => giveUp(context, row, "cancelled")));
+}
+
 /** Marks what a crash cut short, and only the other side can take up again. */
 export async function failOrphans(context: EngineContext, scope: string): Promise<void> {
   const { ledger } = context;

@@ -11,7 +11,7 @@ import { Batch } from "../batch";
 import type { Drop, FeedItem } from "../feed";
 import { withoutName } from "../feed-items";
 import type { OpenRoom } from "../open-room";
-import { giveUpAll } from "../records";
+import { giveUpAll, giveUpUnlisted } from "../records";
 import type { ClientState, RoomClient } from "./client-types";
 import type { JoinedStore } from "./joined-store";
 import { MemberTransfers } from "./member-transfers";
@@ -36,6 +36,7 @@ export class JoinedRoom implements OpenRoom {
   private readonly hidden: PrivateItems;
   private readonly watchers: Cancel[];
   private readonly news: Batch<string>;
+  private readonly tidying: Promise<void>;
   private status: ClientState["status"] = "connecting";
   private isLeaving = false;
   private ending: Promise<void> | undefined;
@@ -52,6 +53,7 @@ export class JoinedRoom implements OpenRoom {
       this.news.add(dropId);
       this.pursue(dropId);
     });
+    this.tidying = giveUpUnlisted(context, this.transfers.scope).catch(ignore);
     this.saves = new Saves(context, this.transfers);
     this.sent = new SentDrops(context, this.transfers);
     this.hidden = new PrivateItems(context.platform.database, this.saves, this.sent);
@@ -238,7 +240,7 @@ export class JoinedRoom implements OpenRoom {
 
   private async wrapUp(errorCode: FailureCode | null): Promise<void> {
     const { context, store, transfers } = this;
-    await Promise.all([this.saves.idle(), this.sent.idle()]);
+    await Promise.all([this.tidying, this.saves.idle(), this.sent.idle()]);
     await transfers.idle();
     this.news.stop();
     try {
