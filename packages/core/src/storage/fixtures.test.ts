@@ -1,10 +1,12 @@
 // Each file in fixtures/ is what a release stored, and must never change. To add today's format:
 // DFS_RECORD_FIXTURE=NAME vitest run packages/core/src/storage/fixtures.test.ts
+import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { DatabaseSync } from "node:sqlite";
 import { describe, expect, test } from "vitest";
 import { sha256 } from "../testing/scene";
 import { openScene, PASSCODE, recordScene, schemaOf, VIDEO } from "../testing/stored-scene";
+import { itemId } from "../util/ids";
 import { MIGRATIONS } from "./migrations.generated";
 
 const FOLDER = new URL("fixtures/", import.meta.url);
@@ -36,6 +38,27 @@ test("a save of format 1 learns which of its drop's items are empty folders", ()
   expect(connection.prepare("select saved, folders from room_saves").all()).toEqual([
     { saved: "[[2,2]]", folders: "[[3,1],[7,1],[9,1]]" },
     { saved: "[]", folders: "[]" },
+  ]);
+});
+
+test("a save of format 1 that History has forgotten tells its folders from deleted files", () => {
+  const connection = new DatabaseSync(":memory:");
+  for (const step of MIGRATIONS[0]) connection.exec(step);
+  const addSave = connection.prepare(
+    "insert into room_saves values (?, 'room', 'drop', '[[2,2],[7,3]]', '[[2,2],[7,2]]', ?)",
+  );
+  const addFile =
+    connection.prepare(`insert into received_files (id, local_uri, name, relative_path,
+    search_text, kind, size_bytes, modified_at, received_at) values (?, '', '', '', '', '', 5, 0, 0)`);
+  for (const savedBytes of [10, 15]) {
+    const transferId = randomUUID();
+    addSave.run(transferId, savedBytes);
+    for (const position of [0, 3]) addFile.run(itemId(transferId, position));
+  }
+  for (const step of MIGRATIONS[1]) connection.exec(step);
+  expect(connection.prepare("select folders from room_saves order by rowid").all()).toEqual([
+    { folders: "[[3,1],[7,1]]" },
+    { folders: "[]" },
   ]);
 });
 
