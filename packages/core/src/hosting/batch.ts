@@ -4,7 +4,7 @@ const PERIOD_MS = 200;
 /** After a quiet spell, a change waits only for those that come with it. */
 const FIRST_DELAY_MS = 10;
 
-/** Gathers changes and hands them on at most five times a second. */
+/** Gathers changes and hands them on at most five times a second, or once in `restMs`. */
 export class Batch<T> {
   private readonly waiting = new Set<T>();
   private cancel: Cancel | undefined;
@@ -14,13 +14,14 @@ export class Batch<T> {
   constructor(
     private readonly clock: Clock,
     private readonly handle: (changes: T[]) => void,
+    private readonly restMs = () => 0,
   ) {}
 
   add(change: T): void {
     if (this.isStopped) return;
     this.waiting.add(change);
     if (this.cancel) return;
-    const delay = PERIOD_MS - Math.abs(this.clock.now() - this.lastAt);
+    const delay = Math.max(PERIOD_MS, this.restMs()) - Math.abs(this.clock.now() - this.lastAt);
     this.cancel = this.clock.after(Math.max(delay, FIRST_DELAY_MS), () => this.flush());
   }
 

@@ -27,6 +27,9 @@ import type { RoomStore } from "./room-store";
 import type { Session } from "./session";
 import { Uploads } from "./uploads";
 
+/** Everyone gets the whole member list, so its cost grows with the square of a crowd. */
+const ROSTER_ENTRIES_PER_MS = 10;
+
 export interface RoomSurroundings {
   emit(event: RoomEvent): void;
   /** This device's best address, if it has a network. */
@@ -45,6 +48,7 @@ export class HostedRoom implements OpenRoom {
   private readonly downloads: Downloads;
   private readonly own: OwnDrops;
   private readonly news: Batch<void>;
+  private readonly rosterNews: Batch<void>;
   private readonly stopWatching: Cancel;
   private readonly pace = () =>
     paceFor([...this.membership.sessions.values()], this.context.platform.kind);
@@ -64,7 +68,12 @@ export class HostedRoom implements OpenRoom {
       onChange: () => this.changed(),
       onExpired: () => void this.end("code-expired").catch(ignore),
     });
-    this.news = new Batch(clock, () => this.tellRoom());
+    this.news = new Batch(clock, () => around.emit({ type: "room", room: this.view() }));
+    this.rosterNews = new Batch(
+      clock,
+      () => this.tellRoster(),
+      () => this.membership.rosterEntries / ROSTER_ENTRIES_PER_MS,
+    );
     this.keeper = new FeedKeeper(context.platform, store);
     this.keeper.changes.subscribe((changes) => this.tellFeed(changes));
     this.uploads = new Uploads(context, store.row, this.keeper, this.pace);
@@ -97,6 +106,7 @@ export class HostedRoom implements OpenRoom {
   }
 
   changed(): void {
+    this.rosterNews.add();
     this.news.add();
   }
 
@@ -238,15 +248,13 @@ export class HostedRoom implements OpenRoom {
     });
   }
 
-  private tellRoom(): void {
-    const room = this.view();
-    const roster = { locked: room.locked, members: room.members };
+  private tellRoster(): void {
+    const roster = { locked: this.store.row.locked, members: this.membership.members() };
     const text = JSON.stringify(roster);
     if (text !== this.toldRoster) {
       for (const session of this.membership.sessions.values()) session.tell([], roster);
     }
     this.toldRoster = text;
-    this.around.emit({ type: "room", room });
   }
 
   /** Without a code, the room is only put away until the next run. */
@@ -266,6 +274,7 @@ export class HostedRoom implements OpenRoom {
     const goodbyes = this.membership.end(code ? "room-closed" : "connection-lost");
     this.ending = { code, done: this.wrapUp(goodbyes, code !== null, isAwaited) };
     this.changed();
+    this.rosterNews.stop();
     this.news.stop();
     return this.ending.done;
   }

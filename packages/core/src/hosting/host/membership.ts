@@ -47,6 +47,13 @@ export class Membership {
     return [{ ...host, isHost: true, online: true, busy: false }, ...others];
   }
 
+  /** In the member lists of all who are online, together. */
+  get rosterEntries(): number {
+    return (
+      this.sessions.size * (1 + (this.store.row.mode === "qr" ? 1 : this.roster.list().length))
+    );
+  }
+
   /** Throws the reason for a refusal. */
   greet(channel: Channel, join: JoinRequest): void {
     const check = () => {
