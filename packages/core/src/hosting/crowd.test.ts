@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { createLibrary } from "../library/library";
 import { Visitor } from "../testing/memory-browser";
 import { openRoom } from "../testing/room-scene";
 import { Rename, Roster } from "./messages";
@@ -22,4 +23,16 @@ test("a restless crowd's member lists stay within their budget, and end up right
   await clock.advance(3000);
   expect(entries).toBeLessThan(100_000);
   expect(latest.filter(({ name }) => name.startsWith("Phone"))).toHaveLength(50);
+});
+
+test("a member who deletes a file hears of its drop again, and of no other", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  const blue = await world.member("Blue phone", host.link, { autoSave: true });
+  const ids = [await host.drop({ text: "one" }), await host.drop({ text: "two" })];
+  await clock.advance(2000);
+  const other = blue.drops.get(ids[1]);
+  const [{ fileId }] = await blue.api.items(roomId, ids[0]);
+  await clock.run(createLibrary(blue.device.engine.context).api.files.remove(fileId));
+  await blue.sees(ids[0], { saveStatus: "unsaved" });
+  expect(blue.drops.get(ids[1])).toBe(other);
 });

@@ -59,9 +59,13 @@ export class JoinedRoom implements OpenRoom {
     this.hidden = new PrivateItems(context.platform.database, this.saves, this.sent);
     this.watchers = [
       context.departures.subscribe((file) => {
-        this.saves.fileLeft(file.id);
-        this.hidden.forget();
-        for (const dropId of this.drops.keys()) this.news.add(dropId);
+        const savedFrom = this.saves.fileLeft(file.id);
+        // The file may also have been dropped here.
+        for (const { id } of this.drops.values()) {
+          if (id !== savedFrom && !this.sent.rowOf(id)) continue;
+          this.hidden.forget(id);
+          this.news.add(id);
+        }
       }),
       context.events.subscribe((event) => {
         if (event.type === "history-cleared") this.saves.historyCleared();

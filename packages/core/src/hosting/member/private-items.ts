@@ -22,8 +22,8 @@ export class PrivateItems {
     return hidden;
   }
 
-  forget(): void {
-    this.byDrop.clear();
+  forget(dropId: string): void {
+    this.byDrop.delete(dropId);
   }
 
   private read(dropId: string): Set<number> {

@@ -89,12 +89,13 @@ export class Saves {
     return [...this.byDrop.keys()];
   }
 
-  /** Follows a file that was deleted or made private. */
-  fileLeft(fileId: string): void {
+  /** Follows a file that was deleted or made private. Returns its drop's id. */
+  fileLeft(fileId: string): string | undefined {
     const position = itemIndex(fileId);
-    for (const [transferId, save] of this.byTransfer) {
-      if (itemId(transferId, position) === fileId) save.recheck();
-    }
+    const saves = [...this.byTransfer.values()];
+    const save = saves.find(({ row }) => itemId(row.transferId, position) === fileId);
+    save?.recheck();
+    return save?.row.dropId;
   }
 
   /** Follows what the user did in History to a save that does not run. Returns its drop's id. */
