@@ -25,7 +25,7 @@ const steps = fc.record({
   kind: fc.constantFrom(
     ...["drop", "drop", "drop", "reset", "cut", "flip", "linkDown", "longAbsence", "fillDisk"],
     ...["restart", "kill", "kill", "crash", "crash", "withdraw", "cancel", "changeSource", "wait"],
-    ...["pause", "pause", "resume"],
+    ...["pause", "pause", "resume", "saveEach", "saveEach", "retry", "clearHistory", "rejoin"],
   ),
 });
 const scenarios = fc.record({
@@ -33,6 +33,7 @@ const scenarios = fc.record({
   delayMs: fc.constantFrom(0, 1, 30),
   operationMs: fc.constantFrom(0.05, 2),
   splitsReads: fc.boolean(),
+  savesByHand: fc.boolean(),
   first: steps,
   steps: fc.array(steps, { maxLength: 9, size: "max" }),
 });
@@ -62,7 +63,9 @@ class Run {
       await party.boot();
     }
     await host.host();
-    for (const member of members) await member.join(host.link, { autoSave: true });
+    for (const [at, member] of members.entries()) {
+      await member.join(host.link, { autoSave: at === 0 || !this.scenario.savesByHand });
+    }
     this.roomId = host.room.id;
   }
 
@@ -133,6 +136,20 @@ class Run {
       this.mayBeCutShort = true;
     }
     if (kind === "pause" || kind === "resume") await this.pressOnAll(party, kind);
+    if (kind === "retry" && who > 0) await this.pressOnAll(party, kind);
+    if (kind === "saveEach") {
+      const { api, drops } = this.parties.at(-1);
+      for (const { id, preview } of drops.values()) {
+        for (const { index } of preview.slice(amount % 2)) {
+          api.save(this.roomId, id, [index]).catch(ignore);
+        }
+      }
+    }
+    if (kind === "clearHistory") {
+      await this.clock.run(device.api.transfers.clearHistory());
+      this.mayBeCutShort = true;
+    }
+    if (kind === "rejoin" && who > 0) await this.rejoin(party);
     if (["restart", "kill", "crash"].includes(kind)) {
       if (kind === "restart") await party.halt();
       else device.kill();
@@ -141,6 +158,12 @@ class Run {
       await party.boot();
     }
     for (const each of this.parties) this.filesOf(each);
+  }
+
+  async rejoin(party) {
+    this.mayBeCutShort = true;
+    await this.clock.run(party.api.close(this.roomId));
+    while (!(await party.join(this.parties[0].link).catch(ignore))) await this.clock.advance(5000);
   }
 
   async pressOnAll({ device }, action) {
@@ -152,6 +175,7 @@ class Run {
     this.oneShot = undefined;
     for (const { device } of this.parties) device.disk.capacity = Number.POSITIVE_INFINITY;
     for (const party of this.parties) await this.pressOnAll(party, "resume");
+    await this.parties.at(-1).api.setAutoSave(this.roomId, true);
     await this.settle();
     for (const direction of ["out", "in"]) {
       for (const { device } of this.parties.slice(1)) {
@@ -211,7 +235,7 @@ class Run {
       }
       for (const { status, direction, title, itemCount } of party.device.transfers) {
         const receiver = direction === "in" ? party : party !== host && host;
-        if (status !== "completed" || !receiver) continue;
+        if (status !== "completed" || !receiver || !title) continue;
         const arrived = this.filesOf(receiver).filter((path) => path.startsWith(`${title}/`));
         expect(arrived.length).toBeGreaterThanOrEqual(itemCount);
       }
