@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { createLibrary } from "../library/library";
 import { Visitor } from "../testing/memory-browser";
 import { openRoom } from "../testing/room-scene";
+import { hashesIn } from "../testing/scene";
 import { Rename, Roster } from "./messages";
 
 test("a restless crowd's member lists stay within their budget, and end up right", async () => {
@@ -35,4 +36,18 @@ test("a member who deletes a file hears of its drop again, and of no other", asy
   await clock.run(createLibrary(blue.device.engine.context).api.files.remove(fileId));
   await blue.sees(ids[0], { saveStatus: "unsaved" });
   expect(blue.drops.get(ids[1])).toBe(other);
+});
+
+test("saving a long feed begins in steps, between which the screen and the link get a turn", async () => {
+  const { world, clock, host, roomId } = await openRoom();
+  for (let at = 0; at < 100; at++) {
+    host.device.disk.put(`/trip/${at}.txt`, `${at}`);
+    await host.drop(`/trip/${at}.txt`);
+  }
+  const blue = await world.member("Blue phone", host.link);
+  await blue.api.setAutoSave(roomId, true);
+  await clock.until(() => blue.device.transfers.length > 0);
+  expect(blue.device.transfers.length).toBeLessThanOrEqual(20);
+  await clock.advance(5000);
+  expect(hashesIn(blue.device)).toEqual(hashesIn(host.device, "/trip"));
 });

@@ -277,7 +277,7 @@ test.each(["Resume", "Save"])("%s is not lost at any moment after Pause", async 
     await clock.until(() => blue.room.status === "reconnecting");
     await transfers.pause(transferId);
     for (let step = 0; step < steps; step++) await Promise.resolve();
-    await (button === "Save" ? blue.api.save(roomId, id) : transfers.resume(transferId));
+    await clock.run(button === "Save" ? blue.api.save(roomId, id) : transfers.resume(transferId));
     await clock.advance(500);
     expect(blue.drops.get(id).saveStatus, `after ${steps} steps`).toBe("saving");
   }

@@ -15,6 +15,9 @@ import type { MemberTransfers } from "./member-transfers";
 import { Save } from "./save";
 import { SaveSink, topFolderOf, topFoldersOf } from "./save-sink";
 
+/** Few enough for one step not to freeze a phone's screen. */
+const STARTS_PER_STEP = 20;
+
 /** What a member has saved of a room, and is saving. No item is fetched twice. */
 export class Saves {
   private readonly byDrop = new Map<string, Save[]>();
@@ -22,6 +25,8 @@ export class Saves {
   /** Decisions about one drop are made one at a time, so that two taps start one save. */
   private readonly turns = new Map<string, Promise<void>>();
   private readonly makingFolders = pLimit(1);
+  private readonly starting = pLimit(1);
+  private startCount = 0;
 
   constructor(
     private readonly context: EngineContext,
@@ -150,6 +155,15 @@ export class Saves {
     });
   }
 
+  /** A late joiner may have thousands of saves to start, and each is stored as it does. */
+  private turnToStart(): Promise<void> {
+    return this.starting(async () => {
+      const { status, errorCode } = this.transfers.client.state();
+      if (status === "ended") throw new Failure(errorCode ?? "connection-lost");
+      if (++this.startCount % STARTS_PER_STEP === 0) await this.context.platform.clock.breathe();
+    });
+  }
+
   private adopt(save: Save): Save {
     const { dropId, transferId } = save.row;
     this.byDrop.set(dropId, [...this.of(dropId), save]);
@@ -159,6 +173,7 @@ export class Saves {
 
   private async begin(drop: Drop, items: FeedItem[], wanted: Set<number>): Promise<void> {
     if (wanted.size === 0) return;
+    await this.turnToStart();
     const { platform, crypto } = this.context;
     const { database } = platform;
     const indexes = [...wanted].sort((a, b) => a - b);
@@ -212,6 +227,7 @@ export class Saves {
     // One that was just paused may still be closing its files.
     if (save.record?.row.status === "paused") await this.transfers.released(save.record);
     if (save.record) return true;
+    await this.turnToStart();
     save.mayHeal = false;
     save.transfer = this.context.ledger.get(save.row.transferId);
     if (!save.transfer || isOver(save.transfer)) return false;
