@@ -193,3 +193,16 @@ test.each(["sender", "reader"])(
     ]);
   },
 );
+
+test.each(["save", "saveAll"])("%s calls a host that the member had given up on", async (call) => {
+  const { world, clock, host, roomId } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  const id = await host.drop({ text: "hello" });
+  await blue.sees(id);
+  host.device.kill();
+  await clock.until(() => blue.room.status === "lost", 400_000);
+  await host.boot();
+  await clock.run(blue.api[call](roomId, id));
+  await blue.sees(id, { saveStatus: "saved" });
+  expect(hashesIn(blue.device)).toEqual({ "Text.txt": sha256("hello") });
+});

@@ -123,10 +123,12 @@ export class JoinedRoom implements OpenRoom {
 
   async save(dropId: string, indexes?: number[]): Promise<void> {
     const drop = this.find(dropId);
+    this.client.reconnect();
     if (!this.isMine(drop)) await this.saves.save(drop, indexes);
   }
 
   async saveAll(): Promise<void> {
+    this.client.reconnect();
     for (const { id } of this.client.feed()) {
       // A drop may be withdrawn while the ones before it are looked at.
       const drop = this.drops.get(id);
