@@ -99,6 +99,7 @@ export class Party {
 
   private async enter(room: Room): Promise<void> {
     this.state = room;
+    this.drops.clear();
     for (const drop of await this.api.feed(room.id)) this.drops.set(drop.id, drop);
   }
 
