@@ -295,3 +295,14 @@ test("the rest of a folder joins its first item straight after Clear History", a
   await blue.sees(id, { saveStatus: "saved" });
   expect(arrived()).toEqual(["a.txt", "b.txt", "film.mp4"]);
 });
+
+test("Save on a paused save that still places its last item fetches nothing twice", async () => {
+  const { clock, blue, roomId, id, arrived } = await unsaved();
+  const { device } = blue;
+  await clock.run(blue.api.save(roomId, id, [0]));
+  await clock.until(() => device.disk.node("/inbox/trip (1)"));
+  await device.api.transfers.pause(device.transfers[0].id);
+  await clock.run(blue.api.save(roomId, id, [0]));
+  await clock.advance(1000);
+  expect(arrived()).toEqual(["a.txt"]);
+});

@@ -143,13 +143,18 @@ export class Saves {
       const items = await this.transfers.client.items(drop.id);
       const wanted = availableOf(drop, chosen ? withLivePairs(items, chosen) : [...items.keys()]);
       const saves = this.of(drop.id);
-      for (const save of saves) for (const index of skippedOf(save)) wanted.delete(index);
+      const skip = (save: Save) => {
+        for (const index of skippedOf(save)) wanted.delete(index);
+      };
+      saves.forEach(skip);
       for (const save of saves) {
         const owed = save.indexes.filter(
           (index) => wanted.has(index) && !save.delivered.has(index),
         );
-        if (owed.length === 0 || !(await this.resume(save))) continue;
-        for (const index of owed) wanted.delete(index);
+        if (owed.length === 0) continue;
+        if (await this.resume(save)) for (const index of owed) wanted.delete(index);
+        // It may have brought them while it was being paused.
+        else skip(save);
       }
       await this.begin(drop, items, wanted);
     });
