@@ -267,3 +267,13 @@ test("an item that Retry brings follows by itself for a member who is still savi
   await red.sees(id, { saveStatus: "saved", savedCount: 2 });
   expect(Object.keys(hashesIn(red.device)).sort()).toEqual(["a.txt", "b.mp4"]);
 });
+
+test("a QR guest hears nothing when another comes and goes", async () => {
+  const { world, clock, host } = await openRoom("qr");
+  const channel = await clock.run(new Visitor(world, host.link).enter());
+  const rosters = [];
+  channel.main.on(wire.Roster, (roster) => rosters.push(roster));
+  await (await world.member("Blue phone", host.link)).halt();
+  await clock.advance(1000);
+  expect(rosters).toEqual([]);
+});

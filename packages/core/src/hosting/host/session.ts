@@ -25,6 +25,7 @@ export class Session {
   /** A QR guest gets numbers without gaps, since those would tell of other guests' drops. */
   private readonly guestNumbers = new Map<HostedDrop, number>();
   private untoldRoster: RosterNews | undefined;
+  private guestRoster = "";
   private isCaughtUp = false;
   private isWaiting = false;
 
@@ -114,6 +115,12 @@ export class Session {
     const shown = members
       .filter(seen)
       .map((member) => ({ ...member, name: this.shownName(member.id, member.name) }));
+    if (this.mode === "qr") {
+      // The same list again would say that another guest had come or gone.
+      const text = JSON.stringify([locked, shown]);
+      if (text === this.guestRoster) return;
+      this.guestRoster = text;
+    }
     this.channel.main.send(Roster, { locked, members: shown });
   }
 
