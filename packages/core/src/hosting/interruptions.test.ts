@@ -206,3 +206,16 @@ test.each(["save", "saveAll"])("%s calls a host that the member had given up on"
   await blue.sees(id, { saveStatus: "saved" });
   expect(hashesIn(blue.device)).toEqual({ "Text.txt": sha256("hello") });
 });
+
+test("thumbnails go on after a break that comes once the files have all arrived", async () => {
+  const { world, clock, host } = await openRoom();
+  const blue = await world.member("Blue phone", host.link);
+  blue.device.engine.context.platform.thumbnail = () =>
+    clock.sleep(500).then(() => Uint8Array.of(0xff, 0xd8, 0xff, 1));
+  for (let at = 0; at < 10; at++) blue.device.disk.put(`/trip/${at}.jpg`, "photo");
+  const id = await blue.drop("/trip");
+  await host.sees(id, { status: "ready" });
+  world.network.resetConnections();
+  await host.sees(id, { thumbnailsUpTo: 10 });
+  expect(await blue.device.ended()).toMatchObject({ status: "completed" });
+});

@@ -3,7 +3,7 @@ import { cleanName } from "../../channel/identity";
 import type { Lane } from "../../channel/lane";
 import { Failure } from "../../failure";
 import { CHUNK_BYTES, LIMITS } from "../../limits";
-import { totalSize } from "../../transfer/item";
+import { isSettled, totalSize } from "../../transfer/item";
 import { receiveItemList } from "../../transfer/item-list";
 import { ItemReceiver } from "../../transfer/item-receiver";
 import { ItemSender } from "../../transfer/item-sender";
@@ -131,7 +131,11 @@ export function createRoomClient(options: ClientOptions, codes?: CodeServices): 
         () => "upload",
         (attempt) => upload(attempt, job, sender),
       );
-      return { ...controls, finished: finished.finally(() => sender.dispose()) };
+      // Once every item is settled, only thumbnails can be cut short.
+      const sent = finished.catch((failure) => {
+        if (!job.items.every(isSettled)) throw failure;
+      });
+      return { ...controls, finished: sent.finally(() => sender.dispose()) };
     },
 
     download(job) {

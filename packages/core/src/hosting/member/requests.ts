@@ -49,6 +49,7 @@ export async function upload(attempt: Attempt, job: Upload, sender: ItemSender):
   const failure = await new Promise<Failure>((resolve) => lane.onClose(resolve));
   if (!items.every(isSettled)) throw failure;
   await thumbnails;
+  if (thumbnails && attempt.main.failure) throw attempt.main.failure;
 }
 
 async function sendThumbnails(attempt: Attempt, job: Upload): Promise<void> {
