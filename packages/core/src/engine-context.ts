@@ -28,7 +28,7 @@ export interface EngineContext extends CodeServices {
   platform: Platform;
   self: Self;
   events: Emitter<EngineEvent>;
-  /** Tells of each file that left Files, for the Private Folder or for good, with its old uri. */
+  /** Tells of each file that was deleted, or moved into or out of Private, with its old uri. */
   departures: Emitter<{ id: string; uri: string }>;
   settings: Settings;
   temporaries: Temporaries;

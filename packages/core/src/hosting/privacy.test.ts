@@ -83,3 +83,15 @@ test("a file made private after Clear History is hidden too", async () => {
   await makePrivate(red);
   await expectHidden(red);
 });
+
+test("a file that a member takes out of the Private Folder has its name back", async () => {
+  const { clock, red, roomId, id, expectHidden } = await withPhotos();
+  const [{ fileId }] = await clock.run(red.api.items(roomId, id));
+  const { vault } = await libraryOf(red);
+  await clock.run(vault.moveIn(fileId));
+  await expectHidden(red);
+  await vault.unlock("246810");
+  await clock.run(vault.moveOut(fileId));
+  await red.sees(id, { title: "secret.jpg" });
+  expect(await clock.run(red.api.thumbnail(roomId, id, 0))).not.toBeNull();
+});

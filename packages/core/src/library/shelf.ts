@@ -91,6 +91,7 @@ export class Shelf {
         searchText: foldText(path),
       });
       this.setPrivate(row, false);
+      this.context.departures.emit({ id: row.id, uri: row.localUri });
       await files.remove(this.vaultFolder(row));
     }
   }
