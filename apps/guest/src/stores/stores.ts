@@ -1,6 +1,5 @@
 import { toFailure } from "@dfs/core/failure";
 import type { Drop, FeedItem } from "@dfs/core/hosting/feed";
-import { withLivePairs } from "@dfs/core/hosting/feed-items";
 import type { RoomClient } from "@dfs/core/hosting/member/client-types";
 import { type Signal, signal } from "@preact/signals";
 import { createContext } from "preact";
@@ -37,8 +36,7 @@ export function createStores(client: RoomClient, session: TabSession) {
     withdrawal: signal<Withdrawal | null>(null),
     async withdraw({ drop, item }: Withdrawal): Promise<void> {
       try {
-        const indexes = item && withLivePairs(await client.items(drop.id), [item.index]);
-        await client.withdraw(drop.id, indexes);
+        await client.withdraw(drop.id, item && [item.index]);
       } catch (error) {
         activities.report("Taking back", toFailure(error));
       }

@@ -98,7 +98,7 @@ test("saving one and then all fetches nothing twice, into one folder, even after
   expect(blue.device.transfers.map(({ itemCount }) => itemCount)).toEqual([7, 1]);
 });
 
-test("a live photo is saved with its clip", async () => {
+test("a live photo is saved and withdrawn with its clip", async () => {
   const { world, clock, host, roomId } = await openRoom();
   for (const name of ["a.heic", "a.mov", "b.jpg"]) host.device.disk.put(`/${name}`, name);
   const still = { uri: "/a.heic", name: "a.heic", clip: { uri: "/a.mov", name: "a.mov" } };
@@ -107,6 +107,9 @@ test("a live photo is saved with its clip", async () => {
   await clock.run(blue.api.save(roomId, id, [1]));
   await blue.sees(id, { saveStatus: "partial" });
   expect(Object.keys(hashesIn(blue.device))).toEqual(["a.heic", "a.mov"]);
+  await host.api.withdraw(roomId, id, [1]);
+  await clock.advance(500);
+  expect(blue.drops.get(id).unavailable).toEqual([1, 2]);
 });
 
 test("the same unchanged files are in the feed once, and changed ones again", async () => {

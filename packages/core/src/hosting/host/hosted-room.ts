@@ -8,6 +8,7 @@ import { fromUtf8 } from "../../util/bytes";
 import { ignore } from "../../util/ignore";
 import type { Room, RoomDrop, RoomEvent, RoomItem } from "../api";
 import { Batch } from "../batch";
+import { withLivePairs } from "../feed-items";
 import { formatRoomLink } from "../link";
 import { found, type OpenRoom } from "../open-room";
 import { paceFor } from "../pace";
@@ -218,7 +219,7 @@ export class HostedRoom implements OpenRoom {
   }
 
   private takeOut(drop: HostedDrop, indexes: number[] | null): void {
-    this.keeper.withdraw(drop, indexes);
+    this.keeper.withdraw(drop, indexes && withLivePairs(drop.items, indexes));
     this.uploads.withdrew(drop);
   }
 
