@@ -27,6 +27,9 @@ test("equal names are told apart, harmless, and can be changed", async () => {
   await host.sees(id, { senderName: "Blue phone" });
   await clock.run(first.api.close(roomId));
   await clock.until(() => host.room.members.length === 4);
+  await world.member("Five", host.link, { name: "Blue phone" });
+  await clock.advance(500);
+  expect(names(host).at(-1)).toBe("Blue phone (2)");
   await expect(host.api.rename(roomId, " ")).rejects.toThrow("bad-name");
 });
 

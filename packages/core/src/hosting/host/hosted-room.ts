@@ -84,6 +84,8 @@ export class HostedRoom implements OpenRoom {
     this.membership = new Membership(context, store, {
       onSession: (session) => this.catchUp(session),
       onChannel: (session, channel) => this.serve(session, channel),
+      senders: () =>
+        this.keeper.list().map(({ row }) => ({ id: row.senderId, name: row.senderName })),
       onChange: () => this.changed(),
       onName: (memberId, name) => this.relabel(memberId, name),
       onGone: (memberId, reason) => this.uploads.abortFrom(memberId, reason),

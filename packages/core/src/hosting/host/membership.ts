@@ -9,13 +9,15 @@ import { Leave, Rename, Welcome } from "../messages";
 import { found } from "../open-room";
 import { type JoinRequest, mayEnter, verifyByCode } from "./admission";
 import type { RoomStore } from "./room-store";
-import { Roster } from "./roster";
+import { type Named, Roster } from "./roster";
 import { Session } from "./session";
 
 interface MembershipEvents {
   onSession(session: Session): void;
   /** The member's requests can come on this one. */
   onChannel(session: Session, channel: Channel): void;
+  /** One for each drop in the feed. */
+  senders(): Named[];
   onChange(): void;
   onName(memberId: string, name: string): void;
   /** They will not be back. */
@@ -34,7 +36,9 @@ export class Membership {
     private readonly store: RoomStore,
     private readonly events: MembershipEvents,
   ) {
-    this.roster = new Roster(context.platform.clock, store);
+    this.roster = new Roster(context.platform.clock, store, () =>
+      events.senders().filter(({ id }) => id !== context.self.id),
+    );
   }
 
   members(): Member[] {

@@ -13,6 +13,8 @@ export function withoutNumber(name: string): string {
   return name.replace(/( \(\d+\))+$/, "");
 }
 
+export type Named = Pick<DeviceLabel, "id" | "name">;
+
 /** Who belongs to a hosted room, online or not, and who was removed from it. */
 export class Roster {
   private readonly rows: Map<string, MemberRow>;
@@ -22,6 +24,8 @@ export class Roster {
   constructor(
     private readonly clock: Clock,
     private readonly store: RoomStore,
+    /** A name stays taken while it stands on a drop, also after its member has gone. */
+    private readonly senders: () => Named[],
   ) {
     this.rows = new Map(store.members().map((row) => [row.id, row]));
     for (const id of this.rows.keys()) this.wentOffline(id);
@@ -76,9 +80,10 @@ export class Roster {
   freeName(wanted: string, memberId: string | null): string {
     // Every guest would see a number that one guest's name had caused.
     if (memberId === null && this.store.row.mode === "qr") return wanted;
-    const others = this.list().flatMap(({ id, name }) => (id === memberId ? [] : name));
-    if (memberId !== null) others.push(this.store.row.hostName);
-    const taken = new Set(others.map(foldText));
+    const named = [...this.list(), ...this.senders()];
+    const others = new Set(named.flatMap(({ id, name }) => (id === memberId ? [] : name)));
+    if (memberId !== null) others.add(this.store.row.hostName);
+    const taken = new Set([...others].map(foldText));
     const stem = [...wanted].slice(0, STEM_LENGTH).join("");
     let name = wanted;
     for (let count = 2; taken.has(foldText(name)); count++) name = `${stem} (${count})`;
