@@ -14,6 +14,18 @@ export interface RootNames {
 
 const joinPath = (folder: string, name: string) => (folder ? `${folder}/${name}` : name);
 
+/** Asks in growing steps, so that the 5,000th "Text.txt" does not ask the disk 5,000 times. */
+async function freeNumber(first: number, isFree: (number: number) => Promise<boolean>) {
+  let [taken, free] = [first - 1, first];
+  for (let step = 1; !(await isFree(free)); step *= 2) [taken, free] = [free, free + step];
+  while (free - taken > 1) {
+    const middle = Math.floor((taken + free) / 2);
+    if (await isFree(middle)) free = middle;
+    else taken = middle;
+  }
+  return free;
+}
+
 /**
  * The one way from a sender's path to a local one, for transfers, rooms and unzipping. It never
  * leaves the inbox, follows a link or overwrites. Use one per batch, one call at a time.
@@ -56,16 +68,14 @@ export class InboxPlacer {
       wanted.push({ folder: await this.folderFor(folderName(path)), name: baseName(path) });
     }
     const key = paths.join("\0");
-    for (let clash = this.nextClash.get(key) ?? 0; ; clash++) {
-      const chosen = wanted.map(({ folder, name }) =>
-        joinPath(folder, localName(name, this.rules, clash)),
-      );
-      if (await this.areFree(chosen, askDisk)) {
-        for (const path of chosen) this.reserved.add(path);
-        if (clash > 0) this.nextClash.set(key, clash + 1);
-        return chosen;
-      }
-    }
+    const pathsWith = (clash: number) =>
+      wanted.map(({ folder, name }) => joinPath(folder, localName(name, this.rules, clash)));
+    const isFree = (clash: number) => this.areFree(pathsWith(clash), askDisk);
+    const clash = await freeNumber(this.nextClash.get(key) ?? 0, isFree);
+    const chosen = pathsWith(clash);
+    for (const path of chosen) this.reserved.add(path);
+    if (clash > 0) this.nextClash.set(key, clash + 1);
+    return chosen;
   }
 
   /** Creates the local folder for a sender's folder, and returns its path inside the inbox. */
