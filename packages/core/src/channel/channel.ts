@@ -14,6 +14,7 @@ import { decodeRecord, type Envelope, MAX_RECORD_BYTES, type RecordKeys } from "
 
 const MAX_LANES = 256;
 const GOODBYE_MS = 3000;
+const GOODBYE_TURNS = 5;
 const BEAT = "beat";
 const Close = message("close", { code: v.nullable(FailureCodeSchema) });
 
@@ -157,11 +158,20 @@ export class Channel {
     this.send({ lane: lane.id, type: Close.type, body, bytes: NO_BYTES });
     const failure = reason ?? new Failure("connection-lost");
     if (lane === this.main) {
-      this.cancelGoodbye = this.parts.clock.after(GOODBYE_MS, () => this.destroy());
+      this.awaitHangUp(GOODBYE_TURNS);
       this.endLanes(failure);
     } else {
       this.endLane(lane, failure);
     }
+  }
+
+  /** A side that still answers may be reading the data ahead of the goodbye, over a slow link. */
+  private awaitHangUp(turns: number): void {
+    const { lastHeardAt } = this;
+    this.cancelGoodbye = this.parts.clock.after(GOODBYE_MS, () => {
+      if (turns > 1 && this.lastHeardAt !== lastHeardAt) this.awaitHangUp(turns - 1);
+      else this.destroy();
+    });
   }
 
   private endLane(lane: Lane, failure: Failure): void {
