@@ -35,7 +35,8 @@ describe.concurrent("the command", () => {
   });
 
   test("exits with 4 when the receiver has quit", async ({ lab }) => {
-    const receiving = await lab.device("Kitchen laptop").receive();
+    // Neither the usual port nor one that the system hands out, so no other test takes it over.
+    const receiving = await lab.device("Kitchen laptop").receive(["--port", "27800"]);
     expect(await receiving.kill("SIGINT")).toBe(0);
 
     const sending = lab.device("Study desktop").send(receiving.address, HELLO);
