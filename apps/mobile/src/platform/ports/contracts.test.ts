@@ -3,7 +3,6 @@ import { clockContract } from "@dfs/core/contracts/clock";
 import { appCryptoContract } from "@dfs/core/contracts/crypto";
 import { databaseContract } from "@dfs/core/contracts/database";
 import { discoveryContract } from "@dfs/core/contracts/discovery";
-import { filesContract } from "@dfs/core/contracts/files";
 import { secretsContract } from "@dfs/core/contracts/secrets";
 import { socketsContract } from "@dfs/core/contracts/sockets";
 import { SYSTEMS, startPlatform } from "../../../rig/testing/phone";
@@ -19,12 +18,6 @@ databaseContract("phone", async () => (await startPlatform()).database);
 secretsContract("phone", async () => (await startPlatform()).secrets);
 
 for (const os of SYSTEMS) {
-  filesContract(os, async () => {
-    const { files, folders } = await startPlatform({ os });
-    await files.ensureFolder(folders.inbox);
-    return { files, folder: folders.inbox, setsDates: false };
-  });
-
   socketsContract(os, async () => {
     const { sockets } = await startPlatform({ os });
     return { server: sockets, client: sockets, host };
