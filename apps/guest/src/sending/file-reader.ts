@@ -25,7 +25,7 @@ export function createFileReader(file: File): FileReader {
       throw new Failure(isGone ? "source-missing" : "source-unreadable", file.name);
     });
     bytes.catch(ignore);
-    return { start, bytes };
+    return { start: isOneBlock ? 0 : start, bytes };
   };
 
   return {
