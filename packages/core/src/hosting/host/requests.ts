@@ -69,6 +69,8 @@ export function serveRequests(session: Session, channel: Channel, room: RequestT
     aboutDrop((drop, lane, { saveId, runs }) => {
       const indexes = fromRuns(runs, drop.items.length);
       if (indexes.length === 0) throw new Failure("nothing-to-send");
+      // The member has given up its second connection, whose lanes would keep their saves busy.
+      if (channel === session.channel) session.setDownloadChannel(undefined);
       countAsTransfer(lane);
       watch(drop, lane);
       room.downloads.serve({ member: room.member(), lane, drop, saveId, indexes });

@@ -50,7 +50,7 @@ export class Session {
   }
 
   /** It replaces an earlier one, and ends with the first connection. */
-  setDownloadChannel(channel: Channel): void {
+  setDownloadChannel(channel: Channel | undefined): void {
     this.downloadChannel?.destroy();
     this.downloadChannel = channel;
   }

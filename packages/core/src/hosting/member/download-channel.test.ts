@@ -1,8 +1,9 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { Visitor } from "../../testing/memory-browser";
 import { openRoom } from "../../testing/room-scene";
 import { bytesOf, MIB, sha256 } from "../../testing/scene";
 import { INBOX } from "../../testing/world";
+import { Downloads } from "../host/downloads";
 import { parseRoomLink } from "../link";
 import { Join } from "../messages";
 
@@ -30,6 +31,12 @@ async function roomWithFilm() {
       expect(sha256(blue.device.disk.tree(INBOX)["film.mp4"])).toBe(sha256(FILM));
     },
   };
+}
+
+function watchRequests() {
+  const serve = vi.spyOn(Downloads.prototype, "serve");
+  onTestFinished(() => serve.mockRestore());
+  return serve.mock.calls;
 }
 
 test("news reaches a member whose download is stuck on its way", async () => {
@@ -62,12 +69,14 @@ test("the second connection closes when idle, and opens again for the next save"
 });
 
 test("a break of the second connection resumes the save and leaves the first alone", async () => {
-  const { network, socketsOfBlue, startSaving, expectSaved } = await roomWithFilm();
+  const { clock, network, socketsOfBlue, startSaving, expectSaved } = await roomWithFilm();
   await startSaving();
+  await clock.advance(1000);
   const [first, second] = socketsOfBlue();
   second.close();
   await expectSaved();
   expect(socketsOfBlue()).toContain(first);
+  expect(socketsOfBlue()).toHaveLength(2);
   expect(network.bytesCarried).toBeLessThan(FILM.length + 1.1 * MIB);
 });
 
@@ -103,4 +112,51 @@ test("the session key alone opens no connection for downloads", async () => {
   await clock.until(() => !main.isOpen, 100);
   expect(main.failure.code).toBe("connection-lost");
   expect(host.room.members).toHaveLength(2);
+});
+
+test("a link that damages every chunk is tried again at the usual intervals", async () => {
+  const { clock, network, roomId, blue, id, expectSaved } = await roomWithFilm();
+  const requests = watchRequests();
+  network.bytesPerMs = 50_000;
+  network.tamper = (bytes) => [bytes.length > MIB ? bytes.fill(0, 100, 200) : bytes];
+  await clock.run(blue.api.save(roomId, id));
+  await clock.advance(5000);
+  expect(requests.length).toBeLessThan(10);
+  network.tamper = undefined;
+  await expectSaved();
+});
+
+test("a save moves to the first connection while the host still holds a dead second", async () => {
+  const { host, socketsOfBlue, startSaving, expectSaved } = await roomWithFilm();
+  await startSaving();
+  const requests = watchRequests();
+  for (const listener of host.device.station.listeners.values()) {
+    listener.onSocket = (socket) => socket.close();
+  }
+  const [, second] = socketsOfBlue();
+  second.other.pause();
+  second.close();
+  await expectSaved();
+  expect(requests.length).toBeLessThan(5);
+});
+
+test("a member who hears of an abandoned drop ahead of the feed waits for its sender", async () => {
+  const { world, clock, host, roomId, blue, socketsOfBlue } = await roomWithFilm();
+  const red = await world.member("Red phone", host.link);
+  red.device.disk.put("/clip.mp4", FILM);
+  const id = await red.drop("/clip.mp4");
+  await blue.sees(id);
+  await clock.run(blue.api.save(roomId, id));
+  await clock.until(() => blue.drops.get(id).savedBytes > 0);
+  red.device.station.isUp = false;
+  await host.sees(id, { status: "abandoned" }, 120_000);
+
+  const requests = watchRequests();
+  const [first] = socketsOfBlue();
+  first.pause();
+  await clock.advance(3000);
+  expect(requests.length).toBeLessThan(5);
+  first.resume();
+  red.device.station.isUp = true;
+  await blue.sees(id, { saveStatus: "saved" }, 200_000);
 });

@@ -7,6 +7,8 @@ import { ignore } from "../../util/ignore";
 const OPEN_MS = 5000;
 /** All of a browser's tabs share six connections to a host. */
 const IDLE_MS = 30_000;
+/** A second connection that breaks this soon gives way to the first, whose retries are spaced. */
+const STEADY_MS = 1000;
 
 interface Caller {
   clock: Clock;
@@ -66,7 +68,12 @@ export class DownloadChannel {
         resolve(this.first);
       };
       dialling.then(enter).then((second) => {
-        second.main.onClose(() => this.call?.channel === channel && this.hangUp());
+        const openedAt = clock.now();
+        second.main.onClose(() => {
+          if (this.call?.channel !== channel) return;
+          if (clock.now() - openedAt < STEADY_MS) this.call.channel = Promise.resolve(this.first);
+          else this.hangUp();
+        });
         resolve(second);
       }, hangUp);
     });

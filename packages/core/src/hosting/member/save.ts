@@ -5,6 +5,7 @@ import { filesBroughtBy } from "../../storage/received-files";
 import { donePositions } from "../../storage/transfer-items";
 import type { Item } from "../../transfer/item";
 import type { TransferRecord, TransferRow } from "../../transfer/transfer-record";
+import type { Drop } from "../feed";
 import { found } from "../open-room";
 import { fromRuns, type Runs, toRuns } from "../runs";
 import { roomSaves } from "../schema";
@@ -27,6 +28,8 @@ export class Save {
   record: TransferRecord | undefined;
   /** Whether the host may have got, since it last ran, an item that it could not give then. */
   mayHeal = true;
+  /** Its drop, as the feed had it when the save was last taken up again unasked. */
+  healedFor: Drop | undefined;
   private known: Holdings | undefined;
 
   constructor(

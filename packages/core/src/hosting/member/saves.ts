@@ -80,13 +80,18 @@ export class Saves {
       const code = !save.record && save.transfer?.status === "failed" && save.transfer.errorCode;
       const drop = current();
       if (!drop || (code !== "abandoned" && code !== "items-failed")) return false;
-      if (code === "abandoned" && drop.status !== "abandoned") return true;
+      // The host's answer can overtake its feed, since each has a connection of its own.
+      if (code === "abandoned" && drop.status !== "abandoned") return save.healedFor !== drop;
       save.mayHeal &&= [...availableOf(drop, save.indexes)].some((at) => !save.delivered.has(at));
       return save.mayHeal;
     };
     if (!this.of(dropId).some(isDue)) return;
     await this.inTurn(dropId, async () => {
-      for (const save of this.of(dropId)) if (isDue(save)) await this.resume(save);
+      for (const save of this.of(dropId)) {
+        if (!isDue(save)) continue;
+        save.healedFor = current();
+        await this.resume(save);
+      }
     });
   }
 
