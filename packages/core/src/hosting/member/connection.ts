@@ -166,14 +166,14 @@ export class Connection {
   }
 
   private downloadsBeside(first: Channel, ticket: Ticket): DownloadChannel {
-    const { clock, dial } = this.options;
+    const { clock, platform, dial } = this.options;
     const enter = async (socket: Socket) => {
       const channel = await this.greetHost(socket, ticket);
       channel.main.send(Join, { roomId: ticket.roomId, sessionKey: null, isForDownloads: true });
       await channel.main.next(Welcome);
       return channel;
     };
-    return new DownloadChannel(first, { clock, dial, enter });
+    return new DownloadChannel(first, { clock, platform, dial, enter });
   }
 
   private async checkCode(channel: Channel): Promise<void> {

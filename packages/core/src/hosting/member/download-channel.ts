@@ -1,3 +1,4 @@
+import type { DevicePlatform } from "../../api/devices";
 import type { Channel } from "../../channel/channel";
 import type { Cancel, Clock } from "../../ports/clock";
 import type { Socket } from "../../ports/sockets";
@@ -5,13 +6,15 @@ import { ignore } from "../../util/ignore";
 
 /** A browser with no connection to spare cannot even send heartbeats while it tries. */
 const OPEN_MS = 5000;
-/** All of a browser's tabs share six connections to a host. */
 const IDLE_MS = 30_000;
+/** All of a browser's tabs share six connections to a host. */
+const BROWSER_IDLE_MS = 2000;
 /** A second connection that breaks this soon gives way to the first, whose retries are spaced. */
 const STEADY_MS = 1000;
 
 interface Caller {
   clock: Clock;
+  platform: DevicePlatform;
   dial(): Promise<Socket>;
   enter(socket: Socket): Promise<Channel>;
 }
@@ -46,7 +49,8 @@ export class DownloadChannel {
       await run(await this.call.channel);
     } finally {
       if (--this.users === 0 && this.call) {
-        this.stopTimer = this.caller.clock.after(IDLE_MS, () => this.hangUp());
+        const idleMs = this.caller.platform === "browser" ? BROWSER_IDLE_MS : IDLE_MS;
+        this.stopTimer = this.caller.clock.after(idleMs, () => this.hangUp());
       }
     }
   }
