@@ -19,7 +19,7 @@ export function canSave({ room, drop }: DropProps): boolean {
   return room.role === "member" && room.status !== "ended" && !drop.mine && isWanting && hasItems;
 }
 
-export function SaveDrop({ room, drop }: DropProps) {
+export function SaveDrop({ room, drop, docked }: DropProps & { docked?: boolean }) {
   if (canSave({ room, drop })) {
     const labels: Partial<Record<RoomDrop["saveStatus"], string>> = {
       failed: t`Retry`,
@@ -30,8 +30,9 @@ export function SaveDrop({ room, drop }: DropProps) {
     const pausedId = drop.saveStatus === "paused" && drop.transferId;
     return (
       <Button
-        small
-        variant="quiet"
+        small={!docked}
+        variant={docked ? "primary" : "quiet"}
+        className={docked ? "flex-1" : undefined}
         icon={Download}
         label={labels[drop.saveStatus] ?? t`Save`}
         onPress={() =>

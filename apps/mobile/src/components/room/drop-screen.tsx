@@ -14,9 +14,9 @@ import { splitPath } from "../transfer/item-row";
 import { IconButton } from "../ui/button";
 import { Notice } from "../ui/notice";
 import { Row } from "../ui/row";
-import { Screen } from "../ui/screen";
+import { Actions, Screen } from "../ui/screen";
 import { Skeleton } from "../ui/skeleton";
-import { type DropProps, SaveDrop, Withdraw } from "./drop-actions";
+import { canSave, type DropProps, SaveDrop, Withdraw } from "./drop-actions";
 import { DropMessage, DropProgress } from "./drop-card";
 import { RoomThumbnail } from "./room-thumbnail";
 
@@ -37,12 +37,15 @@ export function DropScreen({ room, drop }: DropProps) {
     version,
   );
   const sender = safeText(drop.senderName);
+  const isSavable = canSave({ room, drop });
+  const saveOrStatus = <SaveDrop docked room={room} drop={drop} />;
   return (
     <Screen
       scroll={false}
       title={drop.mine ? t`From you` : t`From ${sender}`}
       subtitle={describeLoad(drop.itemCount, drop.totalBytes)}
-      right={<SaveDrop room={room} drop={drop} />}
+      right={!isSavable && saveOrStatus}
+      footer={isSavable && <Actions>{saveOrStatus}</Actions>}
     >
       <DropProgress room={room} drop={drop} />
       {error ? <Notice tone="danger" {...describeError(error)} /> : !rows && <Skeleton />}
