@@ -29,7 +29,7 @@ export class BlobStream {
       new ByteLengthQueuingStrategy({ highWaterMark: QUEUE_BYTES }),
     );
     this.writer = writable.getWriter();
-    this.blob = this.collect(readable);
+    this.blob = collect(readable, () => this.length);
     this.blob.catch(ignore);
   }
 
@@ -53,12 +53,12 @@ export class BlobStream {
     this.isFinished = true;
     return this.blob;
   }
+}
 
-  private async collect(readable: ReadableStream<Uint8Array>): Promise<Blob> {
-    const blob = await new Response(readable).blob().catch(ignore);
-    if (!blob) throw new Failure("too-big-for-browser");
-    // A chunk that was used again too soon would have gone to a worker, and be missing here.
-    if (blob.size !== this.length) throw new Failure("write-failed");
-    return blob;
-  }
+export async function collect(readable: ReadableStream<Uint8Array>, size: () => number) {
+  const blob = await new Response(readable).blob().catch(ignore);
+  if (!blob) throw new Failure("too-big-for-browser");
+  // A chunk that was used again too soon would have gone to a worker, and be missing here.
+  if (blob.size !== size()) throw new Failure("write-failed");
+  return blob;
 }

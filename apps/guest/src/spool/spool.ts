@@ -2,13 +2,14 @@ import type { Item } from "@dfs/core/transfer/item";
 import type { ItemSink } from "@dfs/core/transfer/item-sink";
 import { NO_BYTES } from "@dfs/core/util/bytes";
 import { ignore } from "@dfs/core/util/ignore";
-import { BlobStream } from "./blob-stream";
+import { isFirefox } from "../platform/browser";
+import { BlobStream, collect } from "./blob-stream";
 import { type Extent, extend, sliceOf } from "./extent";
 import type { Journal } from "./journal";
 import type { Piece } from "./piece";
 
 /** Chromium drains each stream in small steps, waiting for its disk thread. Several take turns. */
-const STREAMS = 4;
+const STREAMS = isFirefox ? 1 : 4;
 const TURN_BYTES = 2 * 1024 * 1024;
 
 interface Staged {
@@ -66,7 +67,7 @@ export class Spool {
     };
   }
 
-  /** One Blob of these bytes and slots. It refers to the spool, and takes no room of its own. */
+  /** One Blob of these bytes and slots. It refers to the spool, except in Firefox. */
   async join(parts: readonly (Uint8Array<ArrayBuffer> | string)[]): Promise<Blob> {
     const runs: (Uint8Array<ArrayBuffer> | Extent)[] = [];
     for (const part of parts) {
@@ -74,7 +75,9 @@ export class Spool {
       else for (const extent of this.extentsWithLead(part)) extend(runs, extent);
     }
     const slices = runs.map((run) => (run instanceof Uint8Array ? run : sliceOf(run)));
-    return new Blob(await Promise.all(slices));
+    const blob = new Blob(await Promise.all(slices));
+    // Firefox would read a Blob of several parts into memory to save it.
+    return isFirefox && runs.length > 1 ? collect(blob.stream(), () => blob.size) : blob;
   }
 
   /** Blobs that were handed out stay readable. */
