@@ -66,7 +66,7 @@ describe.skipIf(!canOpenWindows)("rooms between two windows", () => {
 
     await host.press(`Remove ${member.name}`);
     await host.press("Remove");
-    await member.shows("The host removed you");
+    await member.shows("Removed by the host");
     await enter(member, link);
     await member.shows(/^This code is no longer valid/);
 

@@ -177,8 +177,8 @@ export const FAILURE_WORDING: Record<FailureCode, Wording> = {
     next: /* i18n */ "Ask the host to allow joining, then try again.",
   },
   removed: {
-    title: /* i18n */ "The host removed you",
-    next: /* i18n */ "Everything you saved stays on your device. To come back, ask the host for the new code.",
+    title: /* i18n */ "Removed by the host",
+    next: /* i18n */ "What was already saved stays. Coming back takes the new code from the host.",
   },
   withdrawn: {
     title: /* i18n */ "This item was taken back",
